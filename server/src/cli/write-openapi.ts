@@ -1,0 +1,4 @@
+import { writeFile } from 'node:fs/promises';
+import { buildOpenApiDocument } from '../http/openapi.ts';
+
+await writeFile('openapi.json', `${JSON.stringify(buildOpenApiDocument(), null, 2)}\n`);

@@ -1,0 +1,7 @@
+import type { DomainContract } from './types.ts';
+
+export const notificationsContract = {
+  errorStatuses: {},
+  notificationKinds: { test: 'account' },
+  auditActions: [],
+} as const satisfies DomainContract;

@@ -1,0 +1,46 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from '../logger.ts';
+
+/** The connection pool, or a transaction on it. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: 16, connectionTimeoutMillis: 8000 });
+  // A connection that fails without an 'error' listener terminates the process.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/**
+ * Returns a getter that builds a prepared statement once per `db`. The cache is keyed by `db`,
+ * so a statement requested with a transaction runs inside that transaction.
+ */
+export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query): (db: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return db => {
+    const query = queries.get(db) ?? prepareQuery(db);
+    queries.set(db, query);
+    return query;
+  };
+}
+
+/** Returns the row of a statement that always produces one, such as INSERT … RETURNING. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected 1 row, received 0');
+  return row;
+}
+
+export function isConstraintViolation(error: unknown, constraint: string): boolean {
+  return (
+    error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.constraint === constraint
+  );
+}

@@ -1,0 +1,15 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Drizzle's message contains the bound parameters, and pg's `detail` contains row values. Neither is logged. */
+function serializeError(error: unknown): object {
+  if (error instanceof DrizzleQueryError) return { query: error.query, cause: serializeError(error.cause) };
+  if (!(error instanceof Error)) return { type: typeof error };
+  return { type: error.name, code: 'code' in error ? error.code : undefined, stack: error.stack };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: serializeError } }, destination);
+}

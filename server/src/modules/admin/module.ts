@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.ts';
+
+export const adminModule: ServerModule = { name: 'admin', routes: [], jobs: [] };

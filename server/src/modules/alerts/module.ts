@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.ts';
+
+export const alertsModule: ServerModule = { name: 'alerts', routes: [], jobs: [] };

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.ts';
+
+export const dormModule: ServerModule = { name: 'dorm', routes: [], jobs: [] };

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.ts';
+
+export const noticesModule: ServerModule = { name: 'notices', routes: [], jobs: [] };

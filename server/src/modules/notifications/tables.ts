@@ -1,0 +1,39 @@
+import { isNull } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { NotificationKind } from '../../contract/index.ts';
+import { idColumn, timestampColumn } from '../../db/columns.ts';
+import { schoolIdColumn } from '../schools/tables.ts';
+import { userIdColumn } from '../users/tables.ts';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: idColumn(),
+    schoolId: schoolIdColumn(),
+    kind: text().$type<NotificationKind>().notNull(),
+    subjectId: uuid(),
+    params: jsonb().$type<Record<string, string | number>>().notNull(),
+    urgent: boolean().notNull(),
+    createdAt: timestampColumn().notNull(),
+  },
+  table => [index().on(table.schoolId, table.createdAt), index().on(table.subjectId)],
+);
+
+export const notificationRecipients = pgTable(
+  'notification_recipients',
+  {
+    schoolId: uuid().notNull(),
+    notificationId: uuid()
+      .notNull()
+      .references(() => notifications.id, { onDelete: 'cascade' }),
+    userId: userIdColumn().notNull(),
+    /** Copied from the notification, so that an inbox page is one index range. */
+    createdAt: timestampColumn().notNull(),
+    readAt: timestampColumn(),
+  },
+  table => [
+    primaryKey({ columns: [table.notificationId, table.userId] }),
+    index('notification_recipients_inbox_index').on(table.userId, table.createdAt, table.notificationId),
+    index('notification_recipients_unread_index').on(table.userId).where(isNull(table.readAt)),
+  ],
+);

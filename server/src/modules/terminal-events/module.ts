@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.ts';
+
+export const terminalEventsModule: ServerModule = { name: 'terminal-events', routes: [], jobs: [] };

@@ -1,0 +1,71 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import { Server } from 'socket.io';
+import type { Database } from '../db/client.ts';
+import { ApiError } from '../http/errors.ts';
+import type { Logger } from '../logger.ts';
+import { authenticateUser } from '../modules/auth/sessions.ts';
+import { authenticateTerminal } from '../modules/terminals/authentication.ts';
+import { channels, type EventPublisher } from './events.ts';
+
+async function listCallerChannels(db: Database, credentials: Record<string, unknown>): Promise<string[]> {
+  if (typeof credentials.terminalKey === 'string') {
+    const { terminal } = await authenticateTerminal(db, credentials.terminalKey);
+    return [channels.terminal(terminal.id)];
+  }
+  const accessToken = typeof credentials.accessToken === 'string' ? credentials.accessToken : '';
+  const { actor, school } = await authenticateUser(db, accessToken);
+  return [
+    channels.user(actor.id),
+    channels.session(actor.sessionId),
+    channels.school(school.id),
+    channels.role(school.id, actor.role),
+  ];
+}
+
+/** WebSocket transport only, so that several server processes need no sticky sessions. */
+export function createSocketServer(pool: pg.Pool, db: Database, logger: Logger): Server {
+  const io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    adapter: createAdapter(pool, { errorHandler: error => logger.warn({ error }, 'Event fan-out failed') }),
+  });
+
+  io.use(async (socket, next) => {
+    try {
+      await socket.join(await listCallerChannels(db, socket.handshake.auth));
+      next();
+    } catch (error) {
+      if (!(error instanceof ApiError)) logger.error({ error }, 'Socket authentication failed');
+      next(new Error(error instanceof ApiError ? error.code : 'INTERNAL_ERROR'));
+    }
+  });
+  return io;
+}
+
+/** The adapter encodes large events with MessagePack and small ones with JSON. This makes dates strings in both. */
+function toJsonValue(payload: object): unknown {
+  return JSON.parse(JSON.stringify(payload));
+}
+
+export function createEventPublisher(io: Server): EventPublisher {
+  // socket.io treats an empty room list as "every client", hence the length checks.
+  return {
+    publish(channelNames, name, payload) {
+      if (channelNames.length > 0) io.to(channelNames).emit(name, toJsonValue(payload));
+    },
+    disconnect(channelNames) {
+      if (channelNames.length > 0) io.in(channelNames).disconnectSockets(true);
+    },
+    publishWithAck: (channelName, name, payload, timeoutMs) =>
+      new Promise(resolve => {
+        // On a timeout, `responses` still holds the acknowledgements that arrived.
+        io.to(channelName)
+          .timeout(timeoutMs)
+          .emit(name, toJsonValue(payload), (_error: Error | null, responses: unknown[]) =>
+            resolve(responses.includes(true)),
+          );
+      }),
+  };
+}

@@ -1,0 +1,10 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export function generateToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** For high-entropy values only. Passwords use argon2id. */
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
