@@ -178,9 +178,25 @@ CREATE TABLE "schools" (
 	CONSTRAINT "schools_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "terminal_monitors" (
+	"school_id" uuid PRIMARY KEY NOT NULL,
+	"running_since" timestamp (3) with time zone NOT NULL,
+	"last_run_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "terminal_outages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"terminal_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"alerted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "terminals" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "terminals_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"name" text NOT NULL,
 	"type" text NOT NULL,
 	"zone_id" uuid NOT NULL,
@@ -190,8 +206,14 @@ CREATE TABLE "terminals" (
 	"device_kind" text DEFAULT 'hardware' NOT NULL,
 	"key_hash" text,
 	"last_seen_at" timestamp (3) with time zone,
+	"last_check_in_at" timestamp (3) with time zone,
+	"pairing_code_hash" text,
+	"pairing_code_expires_at" timestamp (3) with time zone,
+	"registered_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"retired_at" timestamp (3) with time zone,
+	CONSTRAINT "terminals_number_unique" UNIQUE("number"),
 	CONSTRAINT "terminals_keyHash_unique" UNIQUE("key_hash"),
+	CONSTRAINT "terminals_pairingCodeHash_unique" UNIQUE("pairing_code_hash"),
 	CONSTRAINT "terminals_room_unique" UNIQUE("room_id")
 );
 --> statement-breakpoint
@@ -237,6 +259,9 @@ ALTER TABLE "notification_recipients" ADD CONSTRAINT "notification_recipients_no
 ALTER TABLE "notification_recipients" ADD CONSTRAINT "notification_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_closures" ADD CONSTRAINT "school_closures_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminal_monitors" ADD CONSTRAINT "terminal_monitors_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminal_outages" ADD CONSTRAINT "terminal_outages_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminal_outages" ADD CONSTRAINT "terminal_outages_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +280,9 @@ CREATE INDEX "notification_recipients_unread_index" ON "notification_recipients"
 CREATE INDEX "notifications_school_id_created_at_index" ON "notifications" USING btree ("school_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_subject_id_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "school_closures_school_id_end_date_index" ON "school_closures" USING btree ("school_id","end_date");--> statement-breakpoint
+CREATE UNIQUE INDEX "terminal_outages_ongoing_unique" ON "terminal_outages" USING btree ("terminal_id") WHERE "terminal_outages"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "terminal_outages_terminal_id_started_at_index" ON "terminal_outages" USING btree ("terminal_id","started_at");--> statement-breakpoint
+CREATE INDEX "terminal_outages_school_id_ended_at_index" ON "terminal_outages" USING btree ("school_id","ended_at");--> statement-breakpoint
 CREATE INDEX "terminals_school_id_name_id_index" ON "terminals" USING btree ("school_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_school_id_role_index" ON "users" USING btree ("school_id","role");--> statement-breakpoint
 CREATE INDEX "users_school_id_name_id_index" ON "users" USING btree ("school_id","name","id");

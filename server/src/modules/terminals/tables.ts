@@ -1,4 +1,5 @@
-import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { rooms } from '../bookings/tables.ts';
 import { dormBuildings } from '../dorm/tables.ts';
@@ -12,6 +13,8 @@ export const terminals = pgTable(
   {
     id: idColumn(),
     schoolId: schoolIdColumn(),
+    /** Identifies the terminal in a BLE advertisement, which has no space for `id`. */
+    number: integer().generatedAlwaysAsIdentity().unique(),
     name: text().notNull(),
     type: text({ enum: TERMINAL_TYPES }).notNull(),
     zoneId: uuid()
@@ -28,6 +31,12 @@ export const terminals = pgTable(
     keyHash: text().unique(),
     /** Real time of the last heartbeat. */
     lastSeenAt: timestampColumn(),
+    lastCheckInAt: timestampColumn(),
+    pairingCodeHash: text().unique(),
+    /** Real time. */
+    pairingCodeExpiresAt: timestampColumn(),
+    /** Real time. */
+    registeredAt: timestampColumn().notNull().defaultNow(),
     retiredAt: timestampColumn(),
   },
   table => [
@@ -36,3 +45,33 @@ export const terminals = pgTable(
   ],
 );
 export type Terminal = typeof terminals.$inferSelect;
+
+export const terminalOutages = pgTable(
+  'terminal_outages',
+  {
+    id: idColumn(),
+    schoolId: schoolIdColumn(),
+    terminalId: uuid()
+      .notNull()
+      .references(() => terminals.id),
+    startedAt: timestampColumn().notNull(),
+    /** Null while the terminal is offline. */
+    endedAt: timestampColumn(),
+    /** When the outage was added to the school's safety alert. */
+    alertedAt: timestampColumn(),
+  },
+  table => [
+    uniqueIndex('terminal_outages_ongoing_unique')
+      .on(table.terminalId)
+      .where(sql`${table.endedAt} is null`),
+    index().on(table.terminalId, table.startedAt),
+    index().on(table.schoolId, table.endedAt),
+  ],
+);
+
+/** Records the runs of the outage job. A gap between two runs means that the server was down. */
+export const terminalMonitors = pgTable('terminal_monitors', {
+  schoolId: schoolIdColumn().primaryKey(),
+  runningSince: timestampColumn().notNull(),
+  lastRunAt: timestampColumn().notNull(),
+});
