@@ -1,7 +1,7 @@
 import type { DomainContract } from './types.ts';
 
 export const healthContract = {
-  errorStatuses: {},
-  notificationKinds: {},
-  auditActions: [],
+  errorStatuses: { HEALTH_DATE_CLOSED: 409, REMINDER_TOO_SOON: 409 },
+  notificationKinds: { healthReminder: 'health' },
+  auditActions: ['healthExported'],
 } as const satisfies DomainContract;
