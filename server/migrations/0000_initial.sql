@@ -117,11 +117,35 @@ CREATE TABLE "dorm_buildings" (
 	CONSTRAINT "dorm_buildings_name_unique" UNIQUE("school_id","name")
 );
 --> statement-breakpoint
+CREATE TABLE "dorm_checks" (
+	"school_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"building_id" uuid NOT NULL,
+	"room_name" text NOT NULL,
+	"bed" integer NOT NULL,
+	"status" text NOT NULL,
+	"at" timestamp (3) with time zone,
+	"marked_by_id" uuid,
+	"previous_status" text,
+	"note" text,
+	CONSTRAINT "dorm_checks_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "dorm_managers" (
 	"school_id" uuid NOT NULL,
 	"building_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	CONSTRAINT "dorm_managers_building_id_user_id_pk" PRIMARY KEY("building_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "dorm_nights" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"building_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"closed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "dorm_nights_date_unique" UNIQUE("building_id","date")
 );
 --> statement-breakpoint
 CREATE TABLE "dorm_rooms" (
@@ -247,6 +271,34 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "oa_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"filed_by_id" uuid,
+	"type" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"original_ends_at" timestamp (3) with time zone,
+	"reason" text NOT NULL,
+	"photo_file_id" uuid,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "oa_steps" (
+	"school_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"step_index" integer NOT NULL,
+	"approver_role" text NOT NULL,
+	"decision" text DEFAULT 'pending' NOT NULL,
+	"approver_id" uuid,
+	"comment" text,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "oa_steps_request_id_step_index_pk" PRIMARY KEY("request_id","step_index")
+);
+--> statement-breakpoint
 CREATE TABLE "school_closures" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
@@ -336,9 +388,15 @@ ALTER TABLE "dorm_assignments" ADD CONSTRAINT "dorm_assignments_user_id_users_id
 ALTER TABLE "dorm_assignments" ADD CONSTRAINT "dorm_assignments_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_assignments" ADD CONSTRAINT "dorm_assignments_dorm_room_id_dorm_rooms_id_fk" FOREIGN KEY ("dorm_room_id") REFERENCES "public"."dorm_rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_buildings" ADD CONSTRAINT "dorm_buildings_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dorm_checks" ADD CONSTRAINT "dorm_checks_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dorm_checks" ADD CONSTRAINT "dorm_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dorm_checks" ADD CONSTRAINT "dorm_checks_building_id_dorm_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."dorm_buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dorm_checks" ADD CONSTRAINT "dorm_checks_marked_by_id_users_id_fk" FOREIGN KEY ("marked_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_managers" ADD CONSTRAINT "dorm_managers_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_managers" ADD CONSTRAINT "dorm_managers_building_id_dorm_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."dorm_buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_managers" ADD CONSTRAINT "dorm_managers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dorm_nights" ADD CONSTRAINT "dorm_nights_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dorm_nights" ADD CONSTRAINT "dorm_nights_building_id_dorm_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."dorm_buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_rooms" ADD CONSTRAINT "dorm_rooms_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dorm_rooms" ADD CONSTRAINT "dorm_rooms_building_id_dorm_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."dorm_buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +423,12 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "notification_recipients" ADD CONSTRAINT "notification_recipients_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_recipients" ADD CONSTRAINT "notification_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_filed_by_id_users_id_fk" FOREIGN KEY ("filed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_request_id_oa_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."oa_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_closures" ADD CONSTRAINT "school_closures_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminal_monitors" ADD CONSTRAINT "terminal_monitors_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminal_outages" ADD CONSTRAINT "terminal_outages_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +445,8 @@ CREATE INDEX "booking_slots_school_id_date_index" ON "booking_slots" USING btree
 CREATE INDEX "booking_slots_booking_id_index" ON "booking_slots" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_starts_at_id_index" ON "bookings" USING btree ("user_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "class_members_user_id_class_id_index" ON "class_members" USING btree ("user_id","class_id");--> statement-breakpoint
+CREATE INDEX "dorm_assignments_school_id_index" ON "dorm_assignments" USING btree ("school_id");--> statement-breakpoint
+CREATE INDEX "dorm_checks_building_id_date_index" ON "dorm_checks" USING btree ("building_id","date");--> statement-breakpoint
 CREATE INDEX "dorm_managers_user_id_index" ON "dorm_managers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("school_id","created_at") WHERE "files"."attached_at" is null;--> statement-breakpoint
 CREATE INDEX "health_check_ins_school_id_date_index" ON "health_check_ins" USING btree ("school_id","date");--> statement-breakpoint
@@ -396,6 +462,10 @@ CREATE INDEX "notification_recipients_inbox_index" ON "notification_recipients" 
 CREATE INDEX "notification_recipients_unread_index" ON "notification_recipients" USING btree ("user_id") WHERE "notification_recipients"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_school_id_created_at_index" ON "notifications" USING btree ("school_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_subject_id_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "oa_requests_requester_id_created_at_id_index" ON "oa_requests" USING btree ("requester_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "oa_requests_pending_index" ON "oa_requests" USING btree ("school_id","created_at","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "oa_requests_leave_index" ON "oa_requests" USING btree ("ends_at") WHERE type = 'leave';--> statement-breakpoint
+CREATE INDEX "oa_steps_approver_id_decided_at_request_id_index" ON "oa_steps" USING btree ("approver_id","decided_at","request_id");--> statement-breakpoint
 CREATE INDEX "school_closures_school_id_end_date_index" ON "school_closures" USING btree ("school_id","end_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "terminal_outages_ongoing_unique" ON "terminal_outages" USING btree ("terminal_id") WHERE "terminal_outages"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "terminal_outages_terminal_id_started_at_index" ON "terminal_outages" USING btree ("terminal_id","started_at");--> statement-breakpoint

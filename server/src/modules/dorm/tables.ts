@@ -3,6 +3,9 @@ import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { schoolIdColumn } from '../schools/tables.ts';
 import { userIdColumn } from '../users/tables.ts';
 
+export const DORM_CHECK_STATUSES = ['checkedIn', 'absent', 'leave'] as const;
+export const BED_CONSTRAINT = 'dorm_assignments_bed_unique';
+
 export const dormBuildings = pgTable(
   'dorm_buildings',
   {
@@ -49,5 +52,39 @@ export const dormAssignments = pgTable(
     bed: integer().notNull(),
     assignedAt: timestampColumn().notNull(),
   },
-  table => [unique('dorm_assignments_bed_unique').on(table.dormRoomId, table.bed)],
+  table => [unique(BED_CONSTRAINT).on(table.dormRoomId, table.bed), index().on(table.schoolId)],
 );
+
+/** A resident's status for one night. The bed is copied, so that earlier nights survive a move. */
+export const dormChecks = pgTable(
+  'dorm_checks',
+  {
+    schoolId: schoolIdColumn(),
+    userId: userIdColumn().notNull(),
+    date: date().notNull(),
+    buildingId: buildingIdColumn(),
+    roomName: text().notNull(),
+    bed: integer().notNull(),
+    status: text({ enum: DORM_CHECK_STATUSES }).notNull(),
+    /** Time of the scan or mark. Null for a status that closing the night assigned. */
+    at: timestampColumn(),
+    markedById: userIdColumn(),
+    previousStatus: text({ enum: DORM_CHECK_STATUSES }),
+    note: text(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.date] }), index().on(table.buildingId, table.date)],
+);
+
+/** A closed night of a building. The unique constraint is what closes a night only once. */
+export const dormNights = pgTable(
+  'dorm_nights',
+  {
+    id: idColumn(),
+    schoolId: schoolIdColumn(),
+    buildingId: buildingIdColumn(),
+    date: date().notNull(),
+    closedAt: timestampColumn().notNull(),
+  },
+  table => [unique('dorm_nights_date_unique').on(table.buildingId, table.date)],
+);
+export type DormNightRow = typeof dormNights.$inferSelect;

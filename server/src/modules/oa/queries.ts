@@ -1,0 +1,91 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SchoolContext, UserContext } from '../../context.ts';
+import { oaRequests, type ApproverRole } from './tables.ts';
+
+/** True when the user in `userIdColumn` has leave in `status` that includes `instant`. */
+export function buildOnLeaveCondition(
+  userIdColumn: SQLWrapper,
+  instant: Date,
+  status: 'approved' | 'pending' = 'approved',
+): SQL {
+  return sql`${userIdColumn} in (
+    select requester_id from oa_requests
+    where type = 'leave' and status = ${status} and starts_at <= ${instant} and ends_at > ${instant})`;
+}
+
+/** The end of the approved leave that includes `instant`, or null. `userIdColumn` must name its table. */
+export function buildLeaveEndExpression(userIdColumn: SQLWrapper, instant: Date): SQL<Date | null> {
+  return sql`(
+    select max(ends_at) from oa_requests
+    where requester_id = ${userIdColumn} and type = 'leave' and status = 'approved'
+      and starts_at <= ${instant} and ends_at > ${instant})`.mapWith(oaRequests.endsAt);
+}
+
+/**
+ * Selects the `id` and `name` of the users who can decide a step now: the requester's active class teachers or
+ * dorm managers, as `approverRole` says, or else the administrators. It never selects the requester.
+ */
+function buildApproverQuery(schoolId: string, requesterId: SQLWrapper, approverRole: SQLWrapper): SQL {
+  return sql`(
+    with assigned as (
+      select id, name from users
+      where ${approverRole} = 'teacher' and role = 'teacher' and status = 'active' and id <> ${requesterId}
+        and id in (
+          select peer.user_id from class_members own join class_members peer on peer.class_id = own.class_id
+          where own.user_id = ${requesterId})
+      union all
+      select id, name from users
+      where ${approverRole} = 'dormManager' and role = 'dormManager' and status = 'active' and id <> ${requesterId}
+        and id in (
+          select dorm_managers.user_id from dorm_assignments
+          join dorm_rooms on dorm_rooms.id = dorm_assignments.dorm_room_id
+          join dorm_managers on dorm_managers.building_id = dorm_rooms.building_id
+          where dorm_assignments.user_id = ${requesterId}))
+    select id, name, ${approverRole} as role from assigned
+    union all
+    select id, name, role from users
+    where school_id = ${schoolId} and role = 'admin' and status = 'active' and id <> ${requesterId}
+      and not exists (select from assigned))`;
+}
+
+export type Approver = { id: string; name: string; role: ApproverRole };
+
+export async function listApprovers(
+  context: SchoolContext,
+  requesterId: string,
+  approverRole: ApproverRole,
+): Promise<Approver[]> {
+  const query = buildApproverQuery(context.school.id, sql`${requesterId}::uuid`, sql`${approverRole}::text`);
+  return (await context.db.execute<Approver>(sql`select * from ${query} approver order by name, id`)).rows;
+}
+
+/** For a query on `oa_requests` without an alias: the role of the first undecided step. */
+export const currentApproverRole = sql<ApproverRole | null>`(
+  select approver_role from oa_steps
+  where request_id = oa_requests.id and decision = 'pending' and oa_requests.status = 'pending'
+  order by step_index limit 1)`;
+
+function buildEligibilityCondition({ school, actor }: UserContext, approverRole: SQLWrapper): SQL {
+  const query = buildApproverQuery(school.id, sql`oa_requests.requester_id`, approverRole);
+  return sql`${actor.id} in (select id from ${query} approver)`;
+}
+
+/** For a query on `oa_requests` without an alias: true when the caller can decide the request now. */
+export function buildDecidableCondition(context: UserContext): SQL<boolean> {
+  return sql`(oa_requests.school_id = ${context.school.id} and oa_requests.status = 'pending'
+    and ${buildEligibilityCondition(context, currentApproverRole)})`;
+}
+
+/** For a query on `oa_requests` without an alias: true for its requester, its approvers and administrators. */
+export function buildVisibleCondition(context: UserContext): SQL {
+  const { school, actor } = context;
+  const schoolCondition = sql`oa_requests.school_id = ${school.id}`;
+  if (actor.role === 'admin') return schoolCondition;
+  return sql`(${schoolCondition} and (oa_requests.requester_id = ${actor.id} or exists (
+    select from oa_steps step where step.request_id = oa_requests.id
+      and (step.approver_id = ${actor.id} or ${buildEligibilityCondition(context, sql`step.approver_role`)}))))`;
+}
+
+export function countDecidableOaRequests(context: UserContext): Promise<number> {
+  return context.db.$count(oaRequests, buildDecidableCondition(context));
+}
