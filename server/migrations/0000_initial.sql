@@ -14,6 +14,36 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "alert_recipients" (
+	"school_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "alert_recipients_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"subject_user_id" uuid,
+	"priority" smallint NOT NULL,
+	"details" jsonb NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"zone_id" uuid,
+	"latitude" double precision,
+	"longitude" double precision,
+	"position_recorded_at" timestamp (3) with time zone,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"escalated_at" timestamp (3) with time zone,
+	"acknowledged_at" timestamp (3) with time zone,
+	"acknowledged_by_id" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	"resolved_by_id" uuid,
+	"resolution_type" text,
+	"resolution_note" text
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
@@ -369,6 +399,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_account_no_unique" UNIQUE("school_id","account_no")
 );
 --> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_acknowledged_by_id_users_id_fk" FOREIGN KEY ("acknowledged_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -439,6 +477,12 @@ ALTER TABLE "terminals" ADD CONSTRAINT "terminals_room_id_rooms_id_fk" FOREIGN K
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_dorm_building_id_dorm_buildings_id_fk" FOREIGN KEY ("dorm_building_id") REFERENCES "public"."dorm_buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_school_id_created_at_index" ON "idempotency_keys" USING btree ("school_id","created_at");--> statement-breakpoint
+CREATE INDEX "alert_recipients_user_id_index" ON "alert_recipients" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_unresolved_subject_unique" ON "alerts" USING btree ("school_id","kind","subject_id") WHERE "alerts"."status" <> 'resolved';--> statement-breakpoint
+CREATE INDEX "alerts_status_index" ON "alerts" USING btree ("school_id","status","priority","opened_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_resolved_index" ON "alerts" USING btree ("school_id","resolved_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_subject_index" ON "alerts" USING btree ("subject_id","opened_at");--> statement-breakpoint
+CREATE INDEX "alerts_position_index" ON "alerts" USING btree ("school_id","position_recorded_at") WHERE "alerts"."position_recorded_at" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_school_id_at_id_index" ON "audit_entries" USING btree ("school_id","at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "booking_slots_school_id_date_index" ON "booking_slots" USING btree ("school_id","date");--> statement-breakpoint
