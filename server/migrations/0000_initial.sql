@@ -55,6 +55,26 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activation_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"school_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "biometric_challenges" (
+	"challenge" text PRIMARY KEY NOT NULL,
+	"school_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "password_reset_requests" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"school_id" uuid NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
@@ -64,6 +84,7 @@ CREATE TABLE "sessions" (
 	"access_token_expires_at" timestamp (3) with time zone NOT NULL,
 	"refresh_token_hash" text NOT NULL,
 	"previous_refresh_token_hash" text,
+	"biometric_public_key" text,
 	"refreshed_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -409,6 +430,12 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_acknowledged_by_id_users_id_fk" FORE
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activation_codes" ADD CONSTRAINT "activation_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activation_codes" ADD CONSTRAINT "activation_codes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "biometric_challenges" ADD CONSTRAINT "biometric_challenges_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "biometric_challenges" ADD CONSTRAINT "biometric_challenges_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_requests" ADD CONSTRAINT "password_reset_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_requests" ADD CONSTRAINT "password_reset_requests_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_slots" ADD CONSTRAINT "booking_slots_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -484,7 +511,12 @@ CREATE INDEX "alerts_resolved_index" ON "alerts" USING btree ("school_id","resol
 CREATE INDEX "alerts_subject_index" ON "alerts" USING btree ("subject_id","opened_at");--> statement-breakpoint
 CREATE INDEX "alerts_position_index" ON "alerts" USING btree ("school_id","position_recorded_at") WHERE "alerts"."position_recorded_at" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_school_id_at_id_index" ON "audit_entries" USING btree ("school_id","at","id");--> statement-breakpoint
+CREATE INDEX "activation_codes_school_id_expires_at_index" ON "activation_codes" USING btree ("school_id","expires_at");--> statement-breakpoint
+CREATE INDEX "biometric_challenges_session_id_index" ON "biometric_challenges" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "password_reset_requests_school_id_requested_at_index" ON "password_reset_requests" USING btree ("school_id","requested_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_school_id_expires_at_index" ON "sessions" USING btree ("school_id","expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_failures_last_failed_at_index" ON "sign_in_failures" USING btree ("last_failed_at");--> statement-breakpoint
 CREATE INDEX "booking_slots_school_id_date_index" ON "booking_slots" USING btree ("school_id","date");--> statement-breakpoint
 CREATE INDEX "booking_slots_booking_id_index" ON "booking_slots" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_starts_at_id_index" ON "bookings" USING btree ("user_id","starts_at","id");--> statement-breakpoint

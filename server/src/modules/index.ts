@@ -4,6 +4,7 @@ import { approvalsModule } from './approvals/module.ts';
 import { authModule } from './auth/module.ts';
 import { bookingsModule } from './bookings/module.ts';
 import { cardModule } from './card/module.ts';
+import { classesModule } from './classes/module.ts';
 import { dormModule } from './dorm/module.ts';
 import { filesModule } from './files/module.ts';
 import { healthModule } from './health/module.ts';
@@ -25,6 +26,7 @@ import type { ServerModule } from './module.ts';
 export const modules: ServerModule[] = [
   authModule,
   usersModule,
+  classesModule,
   notificationsModule,
   filesModule,
   alertsModule,

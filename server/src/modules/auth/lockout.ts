@@ -3,15 +3,11 @@ import { and, eq, gt, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { BaseContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { verifyPassword } from './passwords.ts';
+import type { AccountKey } from './schemas.ts';
 import { signInFailures } from './tables.ts';
 
 const MAX_FAILURE_COUNT = 5;
 const LOCKOUT_MINUTES = 15;
-
-export interface AccountKey {
-  schoolCode: string;
-  accountNo: string;
-}
 
 function buildAccountCondition({ schoolCode, accountNo }: AccountKey): SQL | undefined {
   return and(eq(signInFailures.schoolCode, schoolCode), eq(signInFailures.accountNo, accountNo));
@@ -49,6 +45,10 @@ async function recordFailure(context: BaseContext, { schoolCode, accountNo }: Ac
       },
       setWhere: buildUnlockedCondition(context.now),
     });
+}
+
+export async function clearSignInFailures(context: BaseContext, account: AccountKey): Promise<void> {
+  await context.db.delete(signInFailures).where(buildAccountCondition(account));
 }
 
 /**

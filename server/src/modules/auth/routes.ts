@@ -1,6 +1,15 @@
 import { defineRoute } from '../../http/route.ts';
 import { ALL_ROLES } from '../users/tables.ts';
-import { refreshRequestSchema, signInRequestSchema, signInResultSchema, tokenPairSchema } from './schemas.ts';
+import { activateAccount } from './activation.ts';
+import { requestPasswordReset } from './password-resets.ts';
+import {
+  accountKeySchema,
+  activationRequestSchema,
+  refreshRequestSchema,
+  signInRequestSchema,
+  signInResultSchema,
+  tokenPairSchema,
+} from './schemas.ts';
 import { endSession, refreshSession } from './sessions.ts';
 import { signIn } from './sign-in.ts';
 
@@ -14,6 +23,25 @@ export const authRoutes = [
     body: signInRequestSchema,
     response: signInResultSchema,
     handler: (context, { body }) => signIn(context, body),
+  }),
+  defineRoute({
+    operationId: 'activateAccount',
+    summary: 'Set a password with an activation code, and sign in',
+    method: 'post',
+    path: '/auth/activate',
+    access: 'public',
+    body: activationRequestSchema,
+    response: signInResultSchema,
+    handler: (context, { body }) => activateAccount(context, body),
+  }),
+  defineRoute({
+    operationId: 'requestPasswordReset',
+    summary: 'Ask the administrators for an activation code. The response is the same for any account',
+    method: 'post',
+    path: '/auth/forgot-password',
+    access: 'public',
+    body: accountKeySchema,
+    handler: (context, { body }) => requestPasswordReset(context, body),
   }),
   defineRoute({
     operationId: 'refreshSession',

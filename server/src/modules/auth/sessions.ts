@@ -67,6 +67,12 @@ export async function endSession(context: BaseContext, sessionId: string): Promi
   context.events.disconnect([channels.session(sessionId)]);
 }
 
+/** Ends every session of the user, and with them the user's biometric keys and sockets. */
+export async function endSessionsOfUser(context: BaseContext, userId: string): Promise<void> {
+  await context.db.delete(sessions).where(eq(sessions.userId, userId));
+  context.events.disconnect([channels.user(userId)]);
+}
+
 const getCallerQuery = definePreparedQuery(db =>
   db
     .select({

@@ -1,26 +1,13 @@
-import { and, eq } from 'drizzle-orm';
 import type { BaseContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
-import { schools } from '../schools/tables.ts';
 import { getAccount } from '../users/account.ts';
-import { users } from '../users/tables.ts';
 import { verifyPasswordWithLockout } from './lockout.ts';
+import { findActiveAccount } from './queries.ts';
 import type { SignInRequest, SignInResult } from './schemas.ts';
 import { createSession } from './sessions.ts';
 
 export async function signIn(context: BaseContext, request: SignInRequest): Promise<SignInResult> {
-  const [match] = await context.db
-    .select({ user: users, school: schools })
-    .from(users)
-    .innerJoin(schools, eq(schools.id, users.schoolId))
-    .where(
-      and(
-        eq(schools.code, request.schoolCode),
-        eq(users.accountNo, request.accountNo),
-        eq(users.status, 'active'),
-      ),
-    );
-
+  const match = await findActiveAccount(context, request);
   const passwordHash = match?.user.passwordHash ?? null;
   const isCorrect = await verifyPasswordWithLockout(context, request, passwordHash, request.password);
   if (!match || !isCorrect)

@@ -1,10 +1,20 @@
 import { z } from '@hono/zod-openapi';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineTextSchema, idSchema } from '../../http/schemas.ts';
 import { schoolSchema } from '../schools/schemas.ts';
 import { ALL_ROLES } from './tables.ts';
 
 export const roleSchema = z.enum(ALL_ROLES).openapi('Role');
 export const accountNoSchema = defineTextSchema(32);
+export const userNameSchema = defineTextSchema(80);
+export const phoneSchema = z
+  .string()
+  .trim()
+  .max(24)
+  .regex(
+    /^\+?[ ()-]*(\d[ ()-]*){3,}$/,
+    'Expected at least 3 digits, optionally with +, spaces, hyphens or brackets',
+  );
 
 export const userSummarySchema = z
   .object({
@@ -24,3 +34,10 @@ export const accountSchema = z
   })
   .openapi('Account');
 export type Account = z.output<typeof accountSchema>;
+
+export const userListQuerySchema = pageQuerySchema.extend({
+  search: defineTextSchema(80, 0).optional(),
+  role: roleSchema.optional(),
+  classId: idSchema.optional(),
+});
+export type UserListQuery = z.output<typeof userListQuerySchema>;
