@@ -122,6 +122,17 @@ CREATE TABLE "bookings" (
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"status" text NOT NULL,
+	"purpose" text,
+	"attendee_count" integer DEFAULT 1 NOT NULL,
+	"lesson_id" uuid,
+	"approver_id" uuid,
+	"comment" text,
+	"decided_at" timestamp (3) with time zone,
+	"checked_in_at" timestamp (3) with time zone,
+	"checked_in_by_id" uuid,
+	"completed_at" timestamp (3) with time zone,
+	"no_show_excuse" text,
+	"cancel_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -444,6 +455,8 @@ ALTER TABLE "booking_slots" ADD CONSTRAINT "booking_slots_booking_id_bookings_id
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_checked_in_by_id_users_id_fk" FOREIGN KEY ("checked_in_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -520,6 +533,10 @@ CREATE INDEX "sign_in_failures_last_failed_at_index" ON "sign_in_failures" USING
 CREATE INDEX "booking_slots_school_id_date_index" ON "booking_slots" USING btree ("school_id","date");--> statement-breakpoint
 CREATE INDEX "booking_slots_booking_id_index" ON "booking_slots" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_starts_at_id_index" ON "bookings" USING btree ("user_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_school_id_date_starts_at_id_index" ON "bookings" USING btree ("school_id","date","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_active_index" ON "bookings" USING btree ("school_id","status","starts_at") WHERE "bookings"."status" in ('pending', 'confirmed', 'checkedIn');--> statement-breakpoint
+CREATE INDEX "bookings_approver_id_decided_at_id_index" ON "bookings" USING btree ("approver_id","decided_at","id") WHERE "bookings"."approver_id" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_lesson_id_index" ON "bookings" USING btree ("lesson_id") WHERE "bookings"."lesson_id" is not null;--> statement-breakpoint
 CREATE INDEX "class_members_user_id_class_id_index" ON "class_members" USING btree ("user_id","class_id");--> statement-breakpoint
 CREATE INDEX "dorm_assignments_school_id_index" ON "dorm_assignments" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "dorm_checks_building_id_date_index" ON "dorm_checks" USING btree ("building_id","date");--> statement-breakpoint

@@ -1,12 +1,22 @@
 import { and, eq } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { addCalendarDays, getLocalDate } from '../../utils/school-time.ts';
-import { countFutureBookings, roomColumns } from './queries.ts';
-import { getCheckInWindow, getSlotStart, PIANO_LIMITS, SLOT_COUNT } from './rules.ts';
+import { isSchoolClosed } from '../schools/queries.ts';
+import { buildActiveCondition } from './conditions.ts';
+import { getNoShowSummary } from './no-shows.ts';
+import { countHeldBookings } from './queries.ts';
+import {
+  BOOKING_LIMITS,
+  getCheckInWindow,
+  getSlotStart,
+  MAX_LESSON_DAYS_AHEAD,
+  MAX_PURPOSE_LENGTH,
+  SLOT_COUNT,
+  sortRoomsByName,
+} from './rules.ts';
 import type { Availability, AvailabilityQuery, RoomSlot } from './schemas.ts';
 import { bookings, bookingSlots, rooms } from './tables.ts';
-
-const roomNameCollator = new Intl.Collator('en', { numeric: true });
+import { roomColumns } from './view.ts';
 
 function listSlots(date: string, timezone: string): Availability['slots'] {
   return Array.from({ length: SLOT_COUNT }, (_, slot) => {
@@ -26,7 +36,13 @@ async function getOccupiedSlots(context: UserContext, date: string): Promise<Map
     })
     .from(bookingSlots)
     .innerJoin(bookings, eq(bookings.id, bookingSlots.bookingId))
-    .where(and(eq(bookingSlots.schoolId, context.school.id), eq(bookingSlots.date, date)));
+    .where(
+      and(
+        eq(bookingSlots.schoolId, context.school.id),
+        eq(bookingSlots.date, date),
+        buildActiveCondition(context.now),
+      ),
+    );
   return new Map(
     rows.map(({ roomId, slot, bookingId, userId }) => [
       `${roomId}:${slot}`,
@@ -38,31 +54,37 @@ async function getOccupiedSlots(context: UserContext, date: string): Promise<Map
 export async function getAvailability(context: UserContext, query: AvailabilityQuery): Promise<Availability> {
   const today = getLocalDate(context.now, context.school.timezone);
   const date = query.date ?? today;
-  const [roomRows, occupiedSlots, heldBookingCount] = await Promise.all([
+  const [roomRows, occupiedSlots, heldBookingCount, isClosed, noShows] = await Promise.all([
     context.db
       .select(roomColumns)
       .from(rooms)
       .where(and(eq(rooms.schoolId, context.school.id), eq(rooms.kind, query.kind))),
     getOccupiedSlots(context, date),
-    countFutureBookings(context, query.kind),
+    countHeldBookings(context, query.kind),
+    isSchoolClosed(context, date),
+    getNoShowSummary(context, context.actor.id),
   ]);
+  const limits = BOOKING_LIMITS[query.kind];
+  const isStudent = context.actor.role === 'student';
+  const isBlocked = query.kind === 'piano' && noShows.blockedUntil !== null;
   const slots = listSlots(date, context.school.timezone);
 
   return {
     date,
-    bookableDates: Array.from({ length: PIANO_LIMITS.maxDaysAhead + 1 }, (_, day) =>
-      addCalendarDays(today, day),
-    ),
+    bookableDates: Array.from({ length: limits.maxDaysAhead + 1 }, (_, day) => addCalendarDays(today, day)),
     slots,
-    rooms: roomRows
-      .toSorted((first, second) => roomNameCollator.compare(first.name, second.name))
-      .map(room => ({
-        ...room,
-        slots: slots.map((_, slot) => occupiedSlots.get(`${room.id}:${slot}`) ?? { state: 'available' }),
-      })),
-    maxSlotCount: PIANO_LIMITS.maxSlotCount,
-    maxBookingCount: PIANO_LIMITS.maxBookingCount,
+    rooms: sortRoomsByName(roomRows).map(room => ({
+      ...room,
+      slots: slots.map((_, slot) => occupiedSlots.get(`${room.id}:${slot}`) ?? { state: 'available' }),
+    })),
+    maxSlotCount: limits.maxSlotCount,
+    maxBookingCount: limits.maxBookingCount,
     heldBookingCount,
-    canBook: context.actor.role === 'student',
+    maxPurposeLength: MAX_PURPOSE_LENGTH,
+    isSchoolClosed: isClosed,
+    noShows,
+    canBook: isStudent && !isBlocked,
+    canReserveLesson: !isStudent,
+    lastLessonDate: addCalendarDays(today, MAX_LESSON_DAYS_AHEAD),
   };
 }

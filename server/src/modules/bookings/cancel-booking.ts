@@ -1,23 +1,15 @@
-import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
-import { ApiError, requireRow } from '../../http/errors.ts';
-import { getBooking } from './queries.ts';
+import { ApiError } from '../../http/errors.ts';
+import { getBooking, lockBooking } from './queries.ts';
 import { isCancellable } from './rules.ts';
 import type { Booking } from './schemas.ts';
-import { releaseSlots } from './slots.ts';
-import { bookings } from './tables.ts';
+import { closeBookings } from './slots.ts';
 
 /** Cancelling a cancelled booking succeeds, so that a retry is harmless. */
 export function cancelBooking(outerContext: UserContext, bookingId: string): Promise<Booking> {
   return runInTransaction(outerContext, async context => {
-    const booking = requireRow(
-      await context.db
-        .select()
-        .from(bookings)
-        .where(and(eq(bookings.id, bookingId), eq(bookings.userId, context.actor.id)))
-        .for('no key update'),
-      'Booking',
-    );
+    const booking = await lockBooking(context, bookingId);
+    if (booking.userId !== context.actor.id) throw new ApiError('FORBIDDEN', 'Caller is not the holder');
     if (booking.status !== 'cancelled') {
       if (!isCancellable(booking, context.now)) {
         throw new ApiError(
@@ -25,8 +17,7 @@ export function cancelBooking(outerContext: UserContext, bookingId: string): Pro
           `Booking has started or is closed (status ${booking.status})`,
         );
       }
-      await context.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.id, bookingId));
-      await releaseSlots(context, booking);
+      await closeBookings(context, [booking], { status: 'cancelled', cancelReason: 'holder' });
     }
     return getBooking(context, bookingId);
   });

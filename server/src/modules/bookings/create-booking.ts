@@ -6,8 +6,8 @@ import { ApiError, createFieldError, requireRow } from '../../http/errors.ts';
 import { addCalendarDays, getLocalDate } from '../../utils/school-time.ts';
 import { isSchoolClosed } from '../schools/queries.ts';
 import { lockUser } from '../users/queries.ts';
-import { countFutureBookings, getBooking } from './queries.ts';
-import { ACTIVE_STATUSES, getSlotStart, PIANO_LIMITS } from './rules.ts';
+import { countHeldBookings, getBooking } from './queries.ts';
+import { ACTIVE_STATUSES, getSlotStart, BOOKING_LIMITS } from './rules.ts';
 import { bookingSchema, type Booking, type CreateBookingRequest } from './schemas.ts';
 import { occupySlots } from './slots.ts';
 import { bookings, rooms, type BookingRow, type Room } from './tables.ts';
@@ -16,7 +16,7 @@ type Schedule = Pick<BookingRow, 'date' | 'startSlot' | 'endSlot' | 'startsAt' |
 
 function buildSchedule(context: UserContext, { date, startSlot, endSlot }: CreateBookingRequest): Schedule {
   const { timezone } = context.school;
-  const { maxSlotCount, maxDaysAhead } = PIANO_LIMITS;
+  const { maxSlotCount, maxDaysAhead } = BOOKING_LIMITS.piano;
   if (endSlot <= startSlot || endSlot - startSlot > maxSlotCount) {
     throw createFieldError('endSlot', `Expected 1 to ${maxSlotCount} slots after startSlot`);
   }
@@ -48,8 +48,8 @@ async function lockOpenRoom(context: UserContext, roomId: string, date: string):
 
 async function assertWithinUserLimits(context: UserContext, room: Room, schedule: Schedule): Promise<void> {
   await lockUser(context, context.actor.id);
-  const limit = PIANO_LIMITS.maxBookingCount;
-  if ((await countFutureBookings(context, room.kind)) >= limit) {
+  const limit = BOOKING_LIMITS[room.kind].maxBookingCount;
+  if ((await countHeldBookings(context, room.kind)) >= limit) {
     throw new ApiError('BOOKING_LIMIT_EXCEEDED', `User already holds ${limit} future bookings`, { limit });
   }
   const overlapCount = await context.db.$count(
@@ -83,7 +83,7 @@ export function createBooking(outerContext: UserContext, request: CreateBookingR
         })
         .returning(),
     );
-    await occupySlots(context, booking);
+    await occupySlots(context, [booking]);
     return getBooking(context, booking.id);
   });
 }

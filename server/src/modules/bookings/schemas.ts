@@ -1,8 +1,16 @@
 import { z } from '@hono/zod-openapi';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { dateSchema, idempotencyKeySchema, idSchema, timestampSchema } from '../../http/schemas.ts';
-import { SLOT_COUNT } from './rules.ts';
-import { BOOKING_STATUSES, ROOM_KINDS } from './tables.ts';
+import {
+  dateSchema,
+  defineNullable,
+  defineTextSchema,
+  idempotencyKeySchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
+import { userSummarySchema } from '../users/schemas.ts';
+import { MAX_PURPOSE_LENGTH, MAX_ROOM_CAPACITY, SLOT_COUNT } from './rules.ts';
+import { BOOKING_STATUSES, CANCEL_REASONS, NO_SHOW_EXCUSES, ROOM_KINDS } from './tables.ts';
 
 export const roomKindSchema = z.enum(ROOM_KINDS).openapi('RoomKind');
 
@@ -16,6 +24,28 @@ export const roomSchema = z
     open: z.boolean(),
   })
   .openapi('Room');
+
+export const terminalStatusSchema = z.enum(['online', 'offline', 'none']).openapi('RoomTerminalStatus');
+
+export const roomStatusSchema = z
+  .object({
+    roomName: z.string(),
+    state: z.enum(['available', 'reserved', 'inUse', 'closed']),
+    until: timestampSchema.nullable().describe('When the state next changes, if that is today.'),
+  })
+  .openapi('RoomStatus');
+export type RoomStatus = z.output<typeof roomStatusSchema>;
+
+export const noShowSummarySchema = z
+  .object({
+    count: z.number().int().describe('No-shows without an excuse in the last `periodDays` days.'),
+    limit: z.number().int(),
+    periodDays: z.number().int(),
+    blockDays: z.number().int(),
+    blockedUntil: timestampSchema.nullable(),
+  })
+  .openapi('NoShowSummary');
+export type NoShowSummary = z.output<typeof noShowSummarySchema>;
 
 const scheduleShape = {
   startsAt: timestampSchema,
@@ -47,13 +77,17 @@ export const availabilitySchema = z
     maxSlotCount: z.number().int(),
     maxBookingCount: z.number().int(),
     heldBookingCount: z.number().int(),
+    maxPurposeLength: z.number().int(),
+    isSchoolClosed: z.boolean(),
+    noShows: noShowSummarySchema,
     canBook: z.boolean(),
+    canReserveLesson: z.boolean(),
+    lastLessonDate: dateSchema,
   })
   .openapi('Availability');
 export type Availability = z.output<typeof availabilitySchema>;
 
-export const createBookingSchema = z.object({
-  idempotencyKey: idempotencyKeySchema,
+export const slotRangeSchema = z.object({
   roomId: idSchema,
   date: dateSchema,
   startSlot: z
@@ -62,6 +96,13 @@ export const createBookingSchema = z.object({
     .min(0)
     .max(SLOT_COUNT - 1),
   endSlot: z.number().int().min(1).max(SLOT_COUNT).describe('Exclusive.'),
+});
+export type SlotRange = z.output<typeof slotRangeSchema>;
+
+export const createBookingSchema = slotRangeSchema.extend({
+  idempotencyKey: idempotencyKeySchema,
+  purpose: defineTextSchema(MAX_PURPOSE_LENGTH).optional().describe('Required for a lab.'),
+  attendeeCount: z.number().int().min(1).max(MAX_ROOM_CAPACITY).optional().describe('Defaults to 1.'),
 });
 export type CreateBookingRequest = z.output<typeof createBookingSchema>;
 
@@ -72,11 +113,48 @@ export const bookingSchema = z
     date: dateSchema,
     ...scheduleShape,
     status: z.enum(BOOKING_STATUSES).openapi('BookingStatus'),
+    holder: userSummarySchema,
+    isOwn: z.boolean(),
+    isLesson: z.boolean(),
+    purpose: z.string().nullable(),
+    attendeeCount: z.number().int(),
+    approverName: z.string().nullable(),
+    comment: z.string().nullable(),
+    decidedAt: timestampSchema.nullable(),
+    checkedInAt: timestampSchema.nullable(),
+    checkedInByName: z.string().nullable().describe('The staff member who made a manual check-in.'),
+    completedAt: timestampSchema.nullable(),
+    noShowExcuse: defineNullable(z.enum(NO_SHOW_EXCUSES).openapi('NoShowExcuse')),
+    cancelReason: defineNullable(z.enum(CANCEL_REASONS).openapi('CancelReason')),
+    terminalStatus: terminalStatusSchema,
     createdAt: timestampSchema,
     canCancel: z.boolean(),
+    canCheckIn: z.boolean().describe('The caller can scan now, to check in or to unlock again.'),
+    canCheckInManually: z.boolean(),
+    canEnd: z.boolean(),
+    canDecide: z.boolean(),
   })
   .openapi('Booking');
 export type Booking = z.output<typeof bookingSchema>;
 
 export const bookingListQuerySchema = pageQuerySchema.extend({ period: z.enum(['upcoming', 'past']) });
 export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
+
+export const dayBookingListQuerySchema = pageQuerySchema.extend({
+  kind: roomKindSchema,
+  date: dateSchema,
+});
+export type DayBookingListQuery = z.output<typeof dayBookingListQuerySchema>;
+
+export const affectedBookingsSchema = z
+  .object({
+    totalCount: z.number().int(),
+    items: z.array(bookingSchema).describe('The earliest 50.'),
+  })
+  .openapi('AffectedBookings');
+export type AffectedBookings = z.output<typeof affectedBookingsSchema>;
+
+export const noShowSchema = z
+  .object({ bookingId: idSchema, roomName: z.string(), startsAt: timestampSchema })
+  .openapi('NoShow');
+export type NoShow = z.output<typeof noShowSchema>;

@@ -1,3 +1,4 @@
+import { inArray, isNotNull } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { schoolIdColumn } from '../schools/tables.ts';
@@ -13,6 +14,9 @@ export const BOOKING_STATUSES = [
   'noShow',
   'completed',
 ] as const;
+export const NO_SHOW_EXCUSES = ['terminalOutage', 'terminalUnavailable', 'noTerminal', 'waived'] as const;
+export const CANCEL_REASONS = ['holder', 'admin', 'roomClosed', 'schoolClosed', 'userDisabled'] as const;
+export const ROOM_NAME_CONSTRAINT = 'rooms_name_unique';
 export const SLOT_CONSTRAINT = 'booking_slots_room_date_slot_unique';
 
 export const rooms = pgTable(
@@ -26,7 +30,7 @@ export const rooms = pgTable(
     capacity: integer().notNull(),
     open: boolean().notNull().default(true),
   },
-  table => [unique('rooms_name_unique').on(table.schoolId, table.kind, table.name)],
+  table => [unique(ROOM_NAME_CONSTRAINT).on(table.schoolId, table.kind, table.name)],
 );
 export type Room = typeof rooms.$inferSelect;
 
@@ -49,9 +53,33 @@ export const bookings = pgTable(
     startsAt: timestampColumn().notNull(),
     endsAt: timestampColumn().notNull(),
     status: text({ enum: BOOKING_STATUSES }).notNull(),
+    /** The purpose of a lab booking, or the title of a lesson. */
+    purpose: text(),
+    attendeeCount: integer().notNull().default(1),
+    /** Shared by the occurrences of one lesson reservation. Null for a student's booking. */
+    lessonId: uuid(),
+    /** Null for a lab booking that was rejected because it was undecided at its start. */
+    approverId: userIdColumn(),
+    comment: text(),
+    decidedAt: timestampColumn(),
+    checkedInAt: timestampColumn(),
+    /** The staff member who made a manual check-in. */
+    checkedInById: userIdColumn(),
+    completedAt: timestampColumn(),
+    /** A no-show with an excuse does not count towards the block. */
+    noShowExcuse: text({ enum: NO_SHOW_EXCUSES }),
+    cancelReason: text({ enum: CANCEL_REASONS }),
     createdAt: timestampColumn().notNull(),
   },
-  table => [index().on(table.userId, table.startsAt, table.id)],
+  table => [
+    index().on(table.userId, table.startsAt, table.id),
+    index().on(table.schoolId, table.date, table.startsAt, table.id),
+    index('bookings_active_index')
+      .on(table.schoolId, table.status, table.startsAt)
+      .where(inArray(table.status, ['pending', 'confirmed', 'checkedIn']).inlineParams()),
+    index().on(table.approverId, table.decidedAt, table.id).where(isNotNull(table.approverId)),
+    index().on(table.lessonId).where(isNotNull(table.lessonId)),
+  ],
 );
 export type BookingRow = typeof bookings.$inferSelect;
 
