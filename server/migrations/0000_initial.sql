@@ -147,6 +147,43 @@ CREATE TABLE "rooms" (
 	CONSTRAINT "rooms_name_unique" UNIQUE("school_id","kind","name")
 );
 --> statement-breakpoint
+CREATE TABLE "card_transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"balance_after_cents" bigint NOT NULL,
+	"merchant" text,
+	"terminal_id" uuid,
+	"original_id" uuid,
+	"note" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"school_id" uuid NOT NULL,
+	"card_no" text,
+	"balance_cents" bigint DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"frozen_at" timestamp (3) with time zone,
+	"unfrozen_at" timestamp (3) with time zone,
+	"frozen_use_reported_at" timestamp (3) with time zone,
+	CONSTRAINT "cards_card_no_unique" UNIQUE("school_id","card_no"),
+	CONSTRAINT "cards_balance_non_negative" CHECK ("cards"."balance_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "pay_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"transaction_id" uuid,
+	CONSTRAINT "pay_codes_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "class_members" (
 	"school_id" uuid NOT NULL,
 	"class_id" uuid NOT NULL,
@@ -254,11 +291,33 @@ CREATE TABLE "health_reminders" (
 	"reminded_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "locate_lookups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	"target_user_id" uuid NOT NULL,
+	"reason" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "location_events" (
+	"school_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"zone_id" uuid NOT NULL,
+	"terminal_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"restricted_visit_id" uuid,
+	CONSTRAINT "location_events_user_id_at_terminal_id_pk" PRIMARY KEY("user_id","at","terminal_id")
+);
+--> statement-breakpoint
 CREATE TABLE "zones" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"building" text NOT NULL,
+	"restricted" boolean DEFAULT false NOT NULL,
+	"restricted_start_minute" integer,
+	"restricted_end_minute" integer,
 	CONSTRAINT "zones_name_unique" UNIQUE("school_id","name")
 );
 --> statement-breakpoint
@@ -458,6 +517,15 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_checked_in_by_id_users_id_fk" FOREIGN KEY ("checked_in_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_transactions" ADD CONSTRAINT "card_transactions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_transactions" ADD CONSTRAINT "card_transactions_user_id_cards_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."cards"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_transactions" ADD CONSTRAINT "card_transactions_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_transactions" ADD CONSTRAINT "card_transactions_original_id_card_transactions_id_fk" FOREIGN KEY ("original_id") REFERENCES "public"."card_transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_codes" ADD CONSTRAINT "pay_codes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_codes" ADD CONSTRAINT "pay_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_codes" ADD CONSTRAINT "pay_codes_transaction_id_card_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."card_transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -483,6 +551,12 @@ ALTER TABLE "health_check_ins" ADD CONSTRAINT "health_check_ins_school_id_school
 ALTER TABLE "health_check_ins" ADD CONSTRAINT "health_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_reminders" ADD CONSTRAINT "health_reminders_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_reminders" ADD CONSTRAINT "health_reminders_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locate_lookups" ADD CONSTRAINT "locate_lookups_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locate_lookups" ADD CONSTRAINT "locate_lookups_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locate_lookups" ADD CONSTRAINT "locate_lookups_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_events" ADD CONSTRAINT "location_events_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_events" ADD CONSTRAINT "location_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_events" ADD CONSTRAINT "location_events_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zones" ADD CONSTRAINT "zones_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -537,6 +611,11 @@ CREATE INDEX "bookings_school_id_date_starts_at_id_index" ON "bookings" USING bt
 CREATE INDEX "bookings_active_index" ON "bookings" USING btree ("school_id","status","starts_at") WHERE "bookings"."status" in ('pending', 'confirmed', 'checkedIn');--> statement-breakpoint
 CREATE INDEX "bookings_approver_id_decided_at_id_index" ON "bookings" USING btree ("approver_id","decided_at","id") WHERE "bookings"."approver_id" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_lesson_id_index" ON "bookings" USING btree ("lesson_id") WHERE "bookings"."lesson_id" is not null;--> statement-breakpoint
+CREATE INDEX "card_transactions_user_id_at_id_index" ON "card_transactions" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "card_transactions_school_id_at_index" ON "card_transactions" USING btree ("school_id","at");--> statement-breakpoint
+CREATE INDEX "card_transactions_original_id_index" ON "card_transactions" USING btree ("original_id") WHERE "card_transactions"."original_id" is not null;--> statement-breakpoint
+CREATE INDEX "pay_codes_user_id_index" ON "pay_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "pay_codes_school_id_expires_at_index" ON "pay_codes" USING btree ("school_id","expires_at");--> statement-breakpoint
 CREATE INDEX "class_members_user_id_class_id_index" ON "class_members" USING btree ("user_id","class_id");--> statement-breakpoint
 CREATE INDEX "dorm_assignments_school_id_index" ON "dorm_assignments" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "dorm_checks_building_id_date_index" ON "dorm_checks" USING btree ("building_id","date");--> statement-breakpoint
@@ -544,6 +623,8 @@ CREATE INDEX "dorm_managers_user_id_index" ON "dorm_managers" USING btree ("user
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("school_id","created_at") WHERE "files"."attached_at" is null;--> statement-breakpoint
 CREATE INDEX "health_check_ins_school_id_date_index" ON "health_check_ins" USING btree ("school_id","date");--> statement-breakpoint
 CREATE INDEX "health_check_ins_position_index" ON "health_check_ins" USING btree ("school_id","submitted_at") WHERE "health_check_ins"."latitude" is not null;--> statement-breakpoint
+CREATE INDEX "locate_lookups_target_user_id_at_id_index" ON "locate_lookups" USING btree ("target_user_id","at","id") WHERE "locate_lookups"."reason" is not null;--> statement-breakpoint
+CREATE INDEX "location_events_school_id_at_index" ON "location_events" USING btree ("school_id","at");--> statement-breakpoint
 CREATE INDEX "messages_thread_id_sequence_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "threads_second_user_id_index" ON "threads" USING btree ("second_user_id");--> statement-breakpoint

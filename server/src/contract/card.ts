@@ -1,7 +1,29 @@
 import type { DomainContract } from './types.ts';
 
 export const cardContract = {
-  errorStatuses: {},
-  notificationKinds: {},
-  auditActions: [],
+  errorStatuses: {
+    CARD_NOT_FOUND: 404,
+    CARD_FROZEN: 409,
+    CARD_NUMBER_IN_USE: 409,
+    INSUFFICIENT_BALANCE: 409,
+    PAY_CODE_INVALID: 409,
+    REFUND_EXCEEDS_SPEND: 409,
+    TOP_UP_ALREADY_REVERSED: 409,
+  },
+  notificationKinds: {
+    cardLowBalance: 'card',
+    cardToppedUp: 'card',
+    cardTopUpReversed: 'card',
+    cardRefunded: 'card',
+    cardReplaced: 'card',
+    cardUseBlocked: 'card',
+  },
+  auditActions: [
+    'cardToppedUp',
+    'cardTopUpReversed',
+    'cardSpendRefunded',
+    'cardNumberReplaced',
+    'cardTransactionsViewed',
+    'cardTotalsExported',
+  ],
 } as const satisfies DomainContract;

@@ -1,3 +1,5 @@
 import type { ServerModule } from '../module.ts';
+import { purgeLocationEvents } from './detections.ts';
+import { zoneRoutes } from './zone-routes.ts';
 
-export const locateModule: ServerModule = { name: 'locate', routes: [], jobs: [] };
+export const locateModule: ServerModule = { name: 'locate', routes: zoneRoutes, jobs: [purgeLocationEvents] };

@@ -1,0 +1,3 @@
+export const LOW_BALANCE_CENTS = 2000;
+export const MAX_AMOUNT_CENTS = 1_000_000;
+export const PAY_CODE_LIFETIME_SECONDS = 60;
