@@ -644,6 +644,7 @@ CREATE INDEX "school_closures_school_id_end_date_index" ON "school_closures" USI
 CREATE UNIQUE INDEX "terminal_outages_ongoing_unique" ON "terminal_outages" USING btree ("terminal_id") WHERE "terminal_outages"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "terminal_outages_terminal_id_started_at_index" ON "terminal_outages" USING btree ("terminal_id","started_at");--> statement-breakpoint
 CREATE INDEX "terminal_outages_school_id_ended_at_index" ON "terminal_outages" USING btree ("school_id","ended_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "terminals_name_unique" ON "terminals" USING btree ("school_id","name") WHERE "terminals"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "terminals_school_id_name_id_index" ON "terminals" USING btree ("school_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_school_id_role_index" ON "users" USING btree ("school_id","role");--> statement-breakpoint
 CREATE INDEX "users_school_id_name_id_index" ON "users" USING btree ("school_id","name","id");

@@ -41,6 +41,9 @@ export const terminals = pgTable(
   },
   table => [
     unique('terminals_room_unique').on(table.roomId),
+    uniqueIndex('terminals_name_unique')
+      .on(table.schoolId, table.name)
+      .where(sql`${table.retiredAt} is null`),
     index().on(table.schoolId, table.name, table.id),
   ],
 );
