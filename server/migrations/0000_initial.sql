@@ -392,6 +392,13 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"school_id" uuid NOT NULL,
+	"installation_id" uuid NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "oa_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
@@ -418,6 +425,33 @@ CREATE TABLE "oa_steps" (
 	"comment" text,
 	"decided_at" timestamp (3) with time zone,
 	CONSTRAINT "oa_steps_request_id_step_index_pk" PRIMARY KEY("request_id","step_index")
+);
+--> statement-breakpoint
+CREATE TABLE "roll_call_entries" (
+	"school_id" uuid NOT NULL,
+	"roll_call_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"class_names" text[] NOT NULL,
+	"status" text DEFAULT 'unaccounted' NOT NULL,
+	"status_changed_at" timestamp (3) with time zone,
+	"marked_by_id" uuid,
+	"answer" text,
+	"received_at" timestamp (3) with time zone,
+	CONSTRAINT "roll_call_entries_roll_call_id_user_id_pk" PRIMARY KEY("roll_call_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "roll_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"building_id" uuid,
+	"building_name" text,
+	"message" text,
+	"started_by_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_by_id" uuid,
+	"ended_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "school_closures" (
@@ -575,12 +609,20 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "notification_recipients" ADD CONSTRAINT "notification_recipients_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_recipients" ADD CONSTRAINT "notification_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_filed_by_id_users_id_fk" FOREIGN KEY ("filed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_request_id_oa_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."oa_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_roll_call_id_roll_calls_id_fk" FOREIGN KEY ("roll_call_id") REFERENCES "public"."roll_calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_users_id_fk" FOREIGN KEY ("marked_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_ended_by_id_users_id_fk" FOREIGN KEY ("ended_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_closures" ADD CONSTRAINT "school_closures_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminal_monitors" ADD CONSTRAINT "terminal_monitors_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminal_outages" ADD CONSTRAINT "terminal_outages_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -636,10 +678,14 @@ CREATE INDEX "notification_recipients_inbox_index" ON "notification_recipients" 
 CREATE INDEX "notification_recipients_unread_index" ON "notification_recipients" USING btree ("user_id") WHERE "notification_recipients"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_school_id_created_at_index" ON "notifications" USING btree ("school_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_subject_id_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "push_registrations_installation_id_index" ON "push_registrations" USING btree ("installation_id");--> statement-breakpoint
 CREATE INDEX "oa_requests_requester_id_created_at_id_index" ON "oa_requests" USING btree ("requester_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "oa_requests_pending_index" ON "oa_requests" USING btree ("school_id","created_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "oa_requests_leave_index" ON "oa_requests" USING btree ("ends_at") WHERE type = 'leave';--> statement-breakpoint
 CREATE INDEX "oa_steps_approver_id_decided_at_request_id_index" ON "oa_steps" USING btree ("approver_id","decided_at","request_id");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_roll_call_id_name_user_id_index" ON "roll_call_entries" USING btree ("roll_call_id","name","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "roll_calls_active_unique" ON "roll_calls" USING btree ("school_id","kind",coalesce("building_id", "school_id")) WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "roll_calls_school_id_started_at_id_index" ON "roll_calls" USING btree ("school_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "school_closures_school_id_end_date_index" ON "school_closures" USING btree ("school_id","end_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "terminal_outages_ongoing_unique" ON "terminal_outages" USING btree ("terminal_id") WHERE "terminal_outages"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "terminal_outages_terminal_id_started_at_index" ON "terminal_outages" USING btree ("terminal_id","started_at");--> statement-breakpoint

@@ -1,3 +1,8 @@
 import type { ServerModule } from '../module.ts';
+import { helpRequestRoutes } from './routes.ts';
 
-export const helpRequestsModule: ServerModule = { name: 'help-requests', routes: [], jobs: [] };
+export const helpRequestsModule: ServerModule = {
+  name: 'help-requests',
+  routes: helpRequestRoutes,
+  jobs: [],
+};

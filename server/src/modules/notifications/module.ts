@@ -1,3 +1,9 @@
 import type { ServerModule } from '../module.ts';
+import { purgeNotifications } from './inbox.ts';
+import { notificationRoutes } from './routes.ts';
 
-export const notificationsModule: ServerModule = { name: 'notifications', routes: [], jobs: [] };
+export const notificationsModule: ServerModule = {
+  name: 'notifications',
+  routes: notificationRoutes,
+  jobs: [purgeNotifications],
+};

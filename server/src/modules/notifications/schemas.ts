@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { NOTIFICATION_KINDS } from '../../contract/index.ts';
 import { NOTIFICATION_CATEGORIES } from '../../contract/types.ts';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineKeyEnum, idSchema, timestampSchema } from '../../http/schemas.ts';
 
 export const notificationSchema = z
@@ -15,3 +16,23 @@ export const notificationSchema = z
   })
   .openapi('Notification');
 export type Notification = z.output<typeof notificationSchema>;
+
+export const inboxItemSchema = z
+  .object({ ...notificationSchema.shape, readAt: timestampSchema.nullable() })
+  .openapi('InboxItem');
+export type InboxItem = z.output<typeof inboxItemSchema>;
+
+export const inboxQuerySchema = pageQuerySchema.extend({ filter: z.enum(['all', 'unread']).default('all') });
+export type InboxQuery = z.output<typeof inboxQuerySchema>;
+
+export const unreadCountSchema = z.object({ unreadCount: z.number().int() });
+
+export const pushRegistrationSchema = z.object({ token: idSchema.describe('The installation id.') });
+
+export const pendingPushesSchema = z
+  .object({ notifications: z.array(inboxItemSchema).describe('Oldest first.'), ...unreadCountSchema.shape })
+  .openapi('PendingPushes');
+export type PendingPushes = z.output<typeof pendingPushesSchema>;
+
+export const sendPushSchema = z.object({ userId: idSchema, payload: z.object({ kind: z.literal('test') }) });
+export type SendPushInput = z.output<typeof sendPushSchema>;

@@ -2,6 +2,7 @@ import { isNull } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { NotificationKind } from '../../contract/index.ts';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
+import { sessions } from '../auth/tables.ts';
 import { schoolIdColumn } from '../schools/tables.ts';
 import { userIdColumn } from '../users/tables.ts';
 
@@ -36,4 +37,19 @@ export const notificationRecipients = pgTable(
     index('notification_recipients_inbox_index').on(table.userId, table.createdAt, table.notificationId),
     index('notification_recipients_unread_index').on(table.userId).where(isNull(table.readAt)),
   ],
+);
+
+/** The installation that presents a session's notifications. Ending the session deletes the row. */
+export const pushRegistrations = pgTable(
+  'push_registrations',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    schoolId: schoolIdColumn(),
+    installationId: uuid().notNull(),
+    /** Catch-up starts here, so that signing in does not replay the inbox. */
+    registeredAt: timestampColumn().notNull(),
+  },
+  table => [index().on(table.installationId)],
 );
