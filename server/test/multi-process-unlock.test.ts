@@ -44,7 +44,11 @@ async function createFixture() {
     endSlot: 24,
   });
 
-  const socket = io(serverA.url, { transports: ['websocket'], forceNew: true, auth: { terminalKey: terminal.key } });
+  const socket = io(serverA.url, {
+    transports: ['websocket'],
+    forceNew: true,
+    auth: { terminalKey: terminal.key },
+  });
   onTestFinished(() => {
     socket.close();
   });

@@ -3,7 +3,12 @@ import { parseConfig } from '../../src/config.ts';
 import { startServer } from '../../src/server.ts';
 
 const server = await startServer({
-  config: parseConfig({ DATABASE_URL: process.env.DATABASE_URL, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'error' }),
+  config: parseConfig({
+    DATABASE_URL: process.env.DATABASE_URL,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+  }),
   clock: { now: () => new Date(process.env.FIXED_TIME) },
   // The database is shared with other tests, whose schools must not be changed by this process's jobs.
   startWorker: async () => ({ stop: async () => {} }),

@@ -33,7 +33,10 @@ async function createFixture(terminalOverrides = {}) {
 
 test('unlocks the door and checks the booking in', async () => {
   const { student, terminal, getBookingRow, listUnlockCommands } = await createFixture();
-  expect((await scanTerminal(student, terminal)).body).toMatchObject({ roomName: 'P1', isDoorUnlocked: true });
+  expect((await scanTerminal(student, terminal)).body).toMatchObject({
+    roomName: 'P1',
+    isDoorUnlocked: true,
+  });
   expect(listUnlockCommands()).toMatchObject([{ channelNames: [`terminal:${terminal.id}`] }]);
   expect((await getBookingRow()).status).toBe('checkedIn');
 });
@@ -59,7 +62,10 @@ test.each([
   ['a beacon', { type: 'beacon' }],
 ])('checks in without an unlock command at %s', async (_description, overrides) => {
   const { student, terminal, listUnlockCommands } = await createFixture(overrides);
-  expect(await scanTerminal(student, terminal)).toMatchObject({ status: 200, body: { isDoorUnlocked: false } });
+  expect(await scanTerminal(student, terminal)).toMatchObject({
+    status: 200,
+    body: { isDoorUnlocked: false },
+  });
   expect(listUnlockCommands()).toEqual([]);
 });
 

@@ -2,7 +2,12 @@ import { defineRateLimit } from '../../http/rate-limit.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { getTerminalDisplay } from './display.ts';
-import { scanParamsSchema, scanRequestSchema, scanResultSchema, terminalDisplaySchema } from './scan-schemas.ts';
+import {
+  scanParamsSchema,
+  scanRequestSchema,
+  scanResultSchema,
+  terminalDisplaySchema,
+} from './scan-schemas.ts';
 import { scanTerminal } from './scan.ts';
 
 const countScan = defineRateLimit(20, 60);

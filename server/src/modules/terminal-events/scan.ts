@@ -33,7 +33,10 @@ async function scanRoomTerminal(
   const isAvailable = isOnline && (!hasLock(terminal) || (await sendUnlockCommand(outerContext, terminal)));
   if (!isAvailable) {
     await recordUnavailableScan(outerContext, booking.id);
-    throw new ApiError('TERMINAL_UNAVAILABLE', 'Terminal is offline or did not acknowledge the unlock command');
+    throw new ApiError(
+      'TERMINAL_UNAVAILABLE',
+      'Terminal is offline or did not acknowledge the unlock command',
+    );
   }
 
   return runInTransaction(outerContext, async context => {
@@ -50,7 +53,11 @@ async function scanRoomTerminal(
   });
 }
 
-async function scanDormTerminal(outerContext: UserContext, terminal: Terminal, code: string): Promise<ScanResult> {
+async function scanDormTerminal(
+  outerContext: UserContext,
+  terminal: Terminal,
+  code: string,
+): Promise<ScanResult> {
   if (!isTerminalOnline(terminal)) throw new ApiError('TERMINAL_UNAVAILABLE', 'Terminal is offline');
   await verifyPresence(outerContext, terminal, code);
 
@@ -62,8 +69,15 @@ async function scanDormTerminal(outerContext: UserContext, terminal: Terminal, c
 }
 
 /** `idOrNumber` is a UUID or a decimal terminal number. */
-export async function scanTerminal(context: UserContext, idOrNumber: string, code: string): Promise<ScanResult> {
-  const terminal = await getActiveTerminal(context, /^\d+$/.test(idOrNumber) ? Number(idOrNumber) : idOrNumber);
+export async function scanTerminal(
+  context: UserContext,
+  idOrNumber: string,
+  code: string,
+): Promise<ScanResult> {
+  const terminal = await getActiveTerminal(
+    context,
+    /^\d+$/.test(idOrNumber) ? Number(idOrNumber) : idOrNumber,
+  );
   if (terminal.roomId) return scanRoomTerminal(context, terminal, terminal.roomId, code);
   if (terminal.dormBuildingId) return scanDormTerminal(context, terminal, code);
   throw new ApiError('TERMINAL_HAS_NO_CHECK_IN', 'Terminal has no roomId or dormBuildingId');
