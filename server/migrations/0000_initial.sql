@@ -125,6 +125,7 @@ CREATE TABLE "bookings" (
 	"purpose" text,
 	"attendee_count" integer DEFAULT 1 NOT NULL,
 	"lesson_id" uuid,
+	"repeat_until" date,
 	"approver_id" uuid,
 	"comment" text,
 	"decided_at" timestamp (3) with time zone,

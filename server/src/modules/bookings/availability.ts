@@ -9,7 +9,7 @@ import {
   BOOKING_LIMITS,
   getCheckInWindow,
   getSlotStart,
-  MAX_LESSON_DAYS_AHEAD,
+  LESSON_LIMITS,
   MAX_PURPOSE_LENGTH,
   SLOT_COUNT,
   sortRoomsByName,
@@ -64,8 +64,8 @@ export async function getAvailability(context: UserContext, query: AvailabilityQ
     isSchoolClosed(context, date),
     getNoShowSummary(context, context.actor.id),
   ]);
-  const limits = BOOKING_LIMITS[query.kind];
   const isStudent = context.actor.role === 'student';
+  const limits = isStudent ? BOOKING_LIMITS[query.kind] : LESSON_LIMITS;
   const isBlocked = query.kind === 'piano' && noShows.blockedUntil !== null;
   const slots = listSlots(date, context.school.timezone);
 
@@ -78,13 +78,13 @@ export async function getAvailability(context: UserContext, query: AvailabilityQ
       slots: slots.map((_, slot) => occupiedSlots.get(`${room.id}:${slot}`) ?? { state: 'available' }),
     })),
     maxSlotCount: limits.maxSlotCount,
-    maxBookingCount: limits.maxBookingCount,
+    maxBookingCount: BOOKING_LIMITS[query.kind].maxBookingCount,
     heldBookingCount,
     maxPurposeLength: MAX_PURPOSE_LENGTH,
     isSchoolClosed: isClosed,
     noShows,
     canBook: isStudent && !isBlocked,
     canReserveLesson: !isStudent,
-    lastLessonDate: addCalendarDays(today, MAX_LESSON_DAYS_AHEAD),
+    lastLessonDate: addCalendarDays(today, LESSON_LIMITS.maxRepeatDaysAhead),
   };
 }

@@ -10,13 +10,14 @@ export const CHECK_IN_LATE_MINUTES = 15;
 
 export const MAX_PURPOSE_LENGTH = 200;
 export const MAX_ROOM_CAPACITY = 500;
-export const MAX_LESSON_DAYS_AHEAD = 182;
 
 /** `maxBookingCount` limits future piano bookings, and pending lab bookings. */
 export const BOOKING_LIMITS = {
   piano: { maxSlotCount: 4, maxDaysAhead: 7, maxBookingCount: 2 },
   lab: { maxSlotCount: 8, maxDaysAhead: 30, maxBookingCount: 3 },
 };
+
+export const LESSON_LIMITS = { maxSlotCount: 8, maxDaysAhead: 30, maxRepeatDaysAhead: 182 };
 
 export const BOOKING_ROLES = ['student', 'teacher', 'admin'] as const;
 export const SUPERVISOR_ROLES = ['teacher', 'admin'] as const;

@@ -116,6 +116,7 @@ export const bookingSchema = z
     holder: userSummarySchema,
     isOwn: z.boolean(),
     isLesson: z.boolean(),
+    repeatUntil: dateSchema.nullable().describe('The last date of a weekly lesson.'),
     purpose: z.string().nullable(),
     attendeeCount: z.number().int(),
     approverName: z.string().nullable(),

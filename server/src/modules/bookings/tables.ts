@@ -58,6 +58,8 @@ export const bookings = pgTable(
     attendeeCount: integer().notNull().default(1),
     /** Shared by the occurrences of one lesson reservation. Null for a student's booking. */
     lessonId: uuid(),
+    /** The last date of a weekly lesson. */
+    repeatUntil: date(),
     /** Null for a lab booking that was rejected because it was undecided at its start. */
     approverId: userIdColumn(),
     comment: text(),

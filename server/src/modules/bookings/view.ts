@@ -69,6 +69,7 @@ export function toBooking({ actor, now }: UserContext, row: SelectedBooking): Bo
     holder: row.holder,
     isOwn,
     isLesson,
+    repeatUntil: booking.repeatUntil,
     purpose: booking.purpose,
     attendeeCount: booking.attendeeCount,
     approverName: row.approverName,
