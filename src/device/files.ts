@@ -12,7 +12,7 @@ export interface LocalFile {
 export type PickResult = { status: 'picked'; file: LocalFile } | Cancelled | Failed;
 
 export interface Pickers {
-  /** Returns a JPEG of at most 2,048 pixels a side. */
+  /** Returns an image of at most 2,048 pixels a side. A photo is JPEG, never HEIC. */
   pickImage(source: 'camera' | 'library'): Promise<PickResult | Denied>;
   /** `attachment` offers images, PDF and Office files; `spreadsheet` offers CSV and .xlsx. */
   pickDocument(kind: 'attachment' | 'spreadsheet'): Promise<PickResult>;
