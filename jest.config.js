@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
+  '@notifee',
   '@react-navigation',
   '@gorhom',
   '@flyerhq',
