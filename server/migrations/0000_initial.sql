@@ -615,6 +615,7 @@ ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_school_id_sc
 ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_filed_by_id_users_id_fk" FOREIGN KEY ("filed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oa_requests" ADD CONSTRAINT "oa_requests_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_request_id_oa_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."oa_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oa_steps" ADD CONSTRAINT "oa_steps_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -662,6 +663,7 @@ CREATE INDEX "pay_codes_school_id_expires_at_index" ON "pay_codes" USING btree (
 CREATE INDEX "class_members_user_id_class_id_index" ON "class_members" USING btree ("user_id","class_id");--> statement-breakpoint
 CREATE INDEX "dorm_assignments_school_id_index" ON "dorm_assignments" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "dorm_checks_building_id_date_index" ON "dorm_checks" USING btree ("building_id","date");--> statement-breakpoint
+CREATE INDEX "dorm_checks_school_id_date_index" ON "dorm_checks" USING btree ("school_id","date");--> statement-breakpoint
 CREATE INDEX "dorm_managers_user_id_index" ON "dorm_managers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("school_id","created_at") WHERE "files"."attached_at" is null;--> statement-breakpoint
 CREATE INDEX "health_check_ins_school_id_date_index" ON "health_check_ins" USING btree ("school_id","date");--> statement-breakpoint
@@ -681,6 +683,8 @@ CREATE INDEX "notifications_school_id_created_at_index" ON "notifications" USING
 CREATE INDEX "notifications_subject_id_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "push_registrations_installation_id_index" ON "push_registrations" USING btree ("installation_id");--> statement-breakpoint
 CREATE INDEX "oa_requests_requester_id_created_at_id_index" ON "oa_requests" USING btree ("requester_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "oa_requests_filed_by_id_created_at_id_index" ON "oa_requests" USING btree ("filed_by_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "oa_requests_photo_file_id_index" ON "oa_requests" USING btree ("photo_file_id");--> statement-breakpoint
 CREATE INDEX "oa_requests_pending_index" ON "oa_requests" USING btree ("school_id","created_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "oa_requests_leave_index" ON "oa_requests" USING btree ("ends_at") WHERE type = 'leave';--> statement-breakpoint
 CREATE INDEX "oa_steps_approver_id_decided_at_request_id_index" ON "oa_steps" USING btree ("approver_id","decided_at","request_id");--> statement-breakpoint

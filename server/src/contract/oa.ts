@@ -4,6 +4,7 @@ export const oaContract = {
   errorStatuses: {
     OA_LEAVE_OVERLAP: 409,
     OA_NO_APPROVER: 409,
+    OA_PERIOD_TOO_LONG: 422,
     OA_LEAVE_NOT_CANCELLABLE: 409,
     OA_LEAVE_NOT_IN_PROGRESS: 409,
   },

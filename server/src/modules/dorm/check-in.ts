@@ -3,6 +3,7 @@ import type { UserContext } from '../../context.ts';
 import { getOnlyRow } from '../../db/client.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Terminal } from '../terminals/tables.ts';
+import { refreshAbsenceAlert } from './absence-alert.ts';
 import { publishResidentChange } from './events.ts';
 import { findBed } from './queries.ts';
 import { getCurrentNight, isCheckInOpen } from './rules.ts';
@@ -53,12 +54,14 @@ export async function checkInAtDorm(
       set: { ...check, previousStatus: sql`${dormChecks.status}` },
       setWhere: ne(dormChecks.status, 'checkedIn'),
     });
-  const { at } = getOnlyRow(
+  const { at, previousStatus } = getOnlyRow(
     await db
-      .select({ at: dormChecks.at })
+      .select({ at: dormChecks.at, previousStatus: dormChecks.previousStatus })
       .from(dormChecks)
       .where(and(eq(dormChecks.userId, actor.id), eq(dormChecks.date, date))),
   );
+  // A scan in the last moment can commit after the night was closed.
+  if (previousStatus === 'absent') await refreshAbsenceAlert(context, buildingId, date);
   await publishResidentChange(context, actor.id);
   return { date, buildingName, roomName, checkedInAt: at ?? now };
 }

@@ -1,3 +1,10 @@
 import type { ServerModule } from '../module.ts';
+import { closeDueNights } from './close-nights.ts';
+import { dormManageRoutes } from './manage-routes.ts';
+import { dormRoutes } from './routes.ts';
 
-export const dormModule: ServerModule = { name: 'dorm', routes: [], jobs: [] };
+export const dormModule: ServerModule = {
+  name: 'dorm',
+  routes: [...dormRoutes, ...dormManageRoutes],
+  jobs: [closeDueNights],
+};

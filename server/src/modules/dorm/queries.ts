@@ -1,7 +1,8 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
+import { requireRow } from '../../http/errors.ts';
 import { users } from '../users/tables.ts';
-import { dormAssignments, dormBuildings, dormManagers, dormRooms } from './tables.ts';
+import { dormAssignments, dormBuildings, dormManagers, dormRooms, type DormBuildingRow } from './tables.ts';
 
 export interface Bed {
   buildingId: string;
@@ -56,4 +57,12 @@ export function buildManagedResidentCondition(userIdColumn: SQLWrapper, managerI
     select dorm_assignments.user_id from dorm_assignments
     join dorm_rooms on dorm_rooms.id = dorm_assignments.dorm_room_id
     where ${buildManagedBuildingCondition(sql`dorm_rooms.building_id`, managerId)})`;
+}
+
+export async function requireBuilding(context: SchoolContext, buildingId: string): Promise<DormBuildingRow> {
+  const rows = await context.db
+    .select()
+    .from(dormBuildings)
+    .where(and(eq(dormBuildings.schoolId, context.school.id), eq(dormBuildings.id, buildingId)));
+  return requireRow(rows, 'Dorm building');
 }

@@ -11,6 +11,7 @@ const CHECK_IN_CLOSES_MINUTE = 23 * 60 + 30;
 /** After downtime, closing goes back this many nights. */
 export const MAX_CATCH_UP_NIGHTS = 7;
 export const MAX_BEDS_PER_ROOM = 20;
+export const MAX_NOTE_LENGTH = 200;
 
 export interface Night {
   date: string;
@@ -37,7 +38,7 @@ export function getCurrentNight({ now, school: { timezone } }: SchoolContext): N
 }
 
 /** Returns the date of the first night that closes at or after `instant`. */
-function getFirstNightDateFrom(instant: Date, timezone: string): string {
+export function getFirstNightDateFrom(instant: Date, timezone: string): string {
   const date = getLocalDate(instant, timezone);
   return instant <= getNight(date, timezone).closesAt ? date : addCalendarDays(date, 1);
 }
@@ -61,4 +62,8 @@ export function countCoveredNights(startsAt: Date, endsAt: Date, timezone: strin
 
 export function isCheckInOpen(night: Night, now: Date): boolean {
   return now >= night.opensAt && now < night.closesAt;
+}
+
+export function isLateReturn({ status, at }: { status: string; at: Date | null }, night: Night): boolean {
+  return status === 'checkedIn' && at !== null && at >= night.closesAt;
 }

@@ -4,6 +4,8 @@ import { schoolIdColumn } from '../schools/tables.ts';
 import { userIdColumn } from '../users/tables.ts';
 
 export const DORM_CHECK_STATUSES = ['checkedIn', 'absent', 'leave'] as const;
+export const BUILDING_NAME_CONSTRAINT = 'dorm_buildings_name_unique';
+export const ROOM_NAME_CONSTRAINT = 'dorm_rooms_name_unique';
 export const BED_CONSTRAINT = 'dorm_assignments_bed_unique';
 
 export const dormBuildings = pgTable(
@@ -15,8 +17,10 @@ export const dormBuildings = pgTable(
     /** Null until an administrator starts night check-in for the building. */
     checkInStartDate: date(),
   },
-  table => [unique('dorm_buildings_name_unique').on(table.schoolId, table.name)],
+  table => [unique(BUILDING_NAME_CONSTRAINT).on(table.schoolId, table.name)],
 );
+
+export type DormBuildingRow = typeof dormBuildings.$inferSelect;
 
 export const buildingIdColumn = () =>
   uuid()
@@ -38,7 +42,7 @@ export const dormRooms = pgTable(
     name: text().notNull(),
     bedCount: integer().notNull(),
   },
-  table => [unique('dorm_rooms_name_unique').on(table.buildingId, table.name)],
+  table => [unique(ROOM_NAME_CONSTRAINT).on(table.buildingId, table.name)],
 );
 
 export const dormAssignments = pgTable(
@@ -72,7 +76,11 @@ export const dormChecks = pgTable(
     previousStatus: text({ enum: DORM_CHECK_STATUSES }),
     note: text(),
   },
-  table => [primaryKey({ columns: [table.userId, table.date] }), index().on(table.buildingId, table.date)],
+  table => [
+    primaryKey({ columns: [table.userId, table.date] }),
+    index().on(table.buildingId, table.date),
+    index().on(table.schoolId, table.date),
+  ],
 );
 
 /** A closed night of a building. The unique constraint is what closes a night only once. */

@@ -5,7 +5,7 @@ import { oaRequests, type ApproverRole } from './tables.ts';
 /** True when the user in `userIdColumn` has leave in `status` that includes `instant`. */
 export function buildOnLeaveCondition(
   userIdColumn: SQLWrapper,
-  instant: Date,
+  instant: Date | SQLWrapper,
   status: 'approved' | 'pending' = 'approved',
 ): SQL {
   return sql`${userIdColumn} in (
@@ -22,7 +22,7 @@ export function buildLeaveEndExpression(userIdColumn: SQLWrapper, instant: Date)
 }
 
 /**
- * Selects the `id` and `name` of the users who can decide a step now: the requester's active class teachers or
+ * Selects the `id`, `name` and `role` of the users who can decide a step now: the requester's active class teachers or
  * dorm managers, as `approverRole` says, or else the administrators. It never selects the requester.
  */
 function buildApproverQuery(schoolId: string, requesterId: SQLWrapper, approverRole: SQLWrapper): SQL {
@@ -60,10 +60,17 @@ export async function listApprovers(
 }
 
 /** For a query on `oa_requests` without an alias: the role of the first undecided step. */
-export const currentApproverRole = sql<ApproverRole | null>`(
+const currentApproverRole = sql<ApproverRole | null>`(
   select approver_role from oa_steps
   where request_id = oa_requests.id and decision = 'pending' and oa_requests.status = 'pending'
   order by step_index limit 1)`;
+
+/** For a query on `oa_requests` without an alias: the role that can decide now, or null unless pending. */
+export function buildWaitingRoleExpression({ school }: SchoolContext): SQL<ApproverRole | null> {
+  const query = buildApproverQuery(school.id, sql`oa_requests.requester_id`, currentApproverRole);
+  return sql`case when oa_requests.status = 'pending'
+    then coalesce((select role from ${query} approver limit 1), 'admin') end`;
+}
 
 function buildEligibilityCondition({ school, actor }: UserContext, approverRole: SQLWrapper): SQL {
   const query = buildApproverQuery(school.id, sql`oa_requests.requester_id`, approverRole);

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
+import { files } from '../files/tables.ts';
 import { schoolIdColumn } from '../schools/tables.ts';
 import { STAFF_ROLES, userIdColumn } from '../users/tables.ts';
 
@@ -23,7 +24,7 @@ export const oaRequests = pgTable(
     endsAt: timestampColumn().notNull(),
     originalEndsAt: timestampColumn(),
     reason: text().notNull(),
-    photoFileId: uuid(),
+    photoFileId: uuid().references(() => files.id),
     status: text({ enum: OA_STATUSES }).notNull(),
     createdAt: timestampColumn().notNull(),
     /** Time of the last change of `status`. */
@@ -31,6 +32,8 @@ export const oaRequests = pgTable(
   },
   table => [
     index().on(table.requesterId, table.createdAt, table.id),
+    index().on(table.filedById, table.createdAt, table.id),
+    index().on(table.photoFileId),
     index('oa_requests_pending_index')
       .on(table.schoolId, table.createdAt, table.id)
       .where(sql`status = 'pending'`),
