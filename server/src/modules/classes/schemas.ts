@@ -17,3 +17,12 @@ export const classSummarySchema = z
   })
   .openapi('ClassSummary');
 export type ClassSummary = z.output<typeof classSummarySchema>;
+
+export const classDetailSchema = z
+  .object({
+    ...classSummarySchema.shape,
+    notActivatedCount: z.number().int().describe('Students and teachers who have not set a password.'),
+    canDelete: z.boolean(),
+  })
+  .openapi('ClassDetail');
+export type ClassDetail = z.output<typeof classDetailSchema>;

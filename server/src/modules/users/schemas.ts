@@ -7,14 +7,7 @@ import { ALL_ROLES } from './tables.ts';
 export const roleSchema = z.enum(ALL_ROLES).openapi('Role');
 export const accountNoSchema = defineTextSchema(32);
 export const userNameSchema = defineTextSchema(80);
-export const phoneSchema = z
-  .string()
-  .trim()
-  .max(24)
-  .regex(
-    /^\+?[ ()-]*(\d[ ()-]*){3,}$/,
-    'Expected at least 3 digits, optionally with +, spaces, hyphens or brackets',
-  );
+export { phoneSchema } from '../schools/schemas.ts';
 
 export const userSummarySchema = z
   .object({

@@ -1,0 +1,34 @@
+import { runInTransaction, type UserContext } from '../../context.ts';
+import { channels, publishChange } from '../../realtime/events.ts';
+import { recordAudit } from '../audit/service.ts';
+import { cancelBookingsOnDates } from '../bookings/bulk-cancel.ts';
+import { endClosure, insertClosure } from '../schools/closures.ts';
+import type { Closure, ClosureInput } from '../schools/schemas.ts';
+import { lockSchool } from '../schools/service.ts';
+
+function publishClosureChange(context: UserContext): void {
+  publishChange(context, 'admin', { roles: ['admin'] });
+  for (const topic of ['rooms', 'dorm'] as const) {
+    context.events.publish([channels.school(context.school.id)], 'changed', { topic });
+  }
+}
+
+export function createClosure(outerContext: UserContext, input: ClosureInput): Promise<Closure> {
+  return runInTransaction(outerContext, async context => {
+    await lockSchool(context);
+    const closure = await insertClosure(context, input);
+    const cancelledBookingCount = await cancelBookingsOnDates(context, input);
+    const { startDate, endDate } = closure;
+    await recordAudit(context, 'closureCreated', closure, { startDate, endDate, cancelledBookingCount });
+    publishClosureChange(context);
+    return closure;
+  });
+}
+
+export function deleteClosure(outerContext: UserContext, closureId: string): Promise<void> {
+  return runInTransaction(outerContext, async context => {
+    const { startDate, endDate, ...subject } = await endClosure(context, closureId);
+    await recordAudit(context, 'closureDeleted', subject, { startDate, endDate });
+    publishClosureChange(context);
+  });
+}
