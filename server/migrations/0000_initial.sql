@@ -642,6 +642,7 @@ CREATE INDEX "alerts_resolved_index" ON "alerts" USING btree ("school_id","resol
 CREATE INDEX "alerts_subject_index" ON "alerts" USING btree ("subject_id","opened_at");--> statement-breakpoint
 CREATE INDEX "alerts_position_index" ON "alerts" USING btree ("school_id","position_recorded_at") WHERE "alerts"."position_recorded_at" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_school_id_at_id_index" ON "audit_entries" USING btree ("school_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_school_id_action_at_id_index" ON "audit_entries" USING btree ("school_id","action","at","id");--> statement-breakpoint
 CREATE INDEX "activation_codes_school_id_expires_at_index" ON "activation_codes" USING btree ("school_id","expires_at");--> statement-breakpoint
 CREATE INDEX "biometric_challenges_session_id_index" ON "biometric_challenges" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "password_reset_requests_school_id_requested_at_index" ON "password_reset_requests" USING btree ("school_id","requested_at");--> statement-breakpoint

@@ -15,7 +15,8 @@ const TRANSFER_STUDENTS = [
 
 export async function seedAdmin(demo: DemoSchool): Promise<void> {
   const { context, accounts, today } = demo;
-  const getAdminContext = (hoursAgo: number) => demo.getUserContext(accounts.admin, subHours(context.now, hoursAgo));
+  const getAdminContext = (hoursAgo: number) =>
+    demo.getUserContext(accounts.admin, subHours(context.now, hoursAgo));
   const lastClass = getItem(demo.classes, demo.classes.length - 1);
 
   await createClosure(getAdminContext(75), {
@@ -24,11 +25,19 @@ export async function seedAdmin(demo: DemoSchool): Promise<void> {
     endDate: addCalendarDays(today, 30),
   });
 
-  const leaver = await createUser(getAdminContext(900), { accountNo: 'T1090', name: 'Peter Novak', role: 'teacher' });
+  const leaver = await createUser(getAdminContext(900), {
+    accountNo: 'T1090',
+    name: 'Peter Novak',
+    role: 'teacher',
+  });
   await disableUser(getAdminContext(50), leaver.id);
 
   for (const [index, student] of TRANSFER_STUDENTS.entries()) {
-    const user = await createUser(getAdminContext(28 - index), { ...student, role: 'student', classIds: [lastClass.id] });
+    const user = await createUser(getAdminContext(28 - index), {
+      ...student,
+      role: 'student',
+      classIds: [lastClass.id],
+    });
     await issueActivationCode(getAdminContext(3 - index), user.id);
   }
 

@@ -37,7 +37,9 @@ function parseOptions<Options>({ usage, optionsSchema }: Command<Options>): Opti
 function describeError(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (error.cause) return describeError(error.cause);
-  return 'code' in error && error.code === 'ECONNREFUSED' ? 'Cannot connect to PostgreSQL at DATABASE_URL' : error.message;
+  return 'code' in error && error.code === 'ECONNREFUSED'
+    ? 'Cannot connect to PostgreSQL at DATABASE_URL'
+    : error.message;
 }
 
 /** Validates the options, migrates the database at DATABASE_URL and runs `command`. Exits with 1 on failure. */

@@ -24,7 +24,12 @@ function runCommand(name, options) {
 async function activateAccount(schoolCode, accountNo, output) {
   const { anonymous } = await createTestSchool({ time: new Date().toISOString() });
   const [, activationCode] = output.match(/Activation code: +(\S+)/);
-  return anonymous.post('/auth/activate', { schoolCode, accountNo, activationCode, password: 'a new password' });
+  return anonymous.post('/auth/activate', {
+    schoolCode,
+    accountNo,
+    activationCode,
+    password: 'a new password',
+  });
 }
 
 test("create-school prints a code that activates the school's administrator", async () => {

@@ -24,7 +24,10 @@ export function issueClassActivationCodes(
       .innerJoin(users, eq(users.id, classMembers.userId))
       .where(and(eq(classMembers.classId, classId), eq(users.status, 'active'), isNull(users.passwordHash)))
       .orderBy(users.id);
-    const issuedCodes = await issueActivationCodes(context, members.map(member => member.id));
+    const issuedCodes = await issueActivationCodes(
+      context,
+      members.map(member => member.id),
+    );
     await recordAudit(context, 'classActivationCodesIssued', schoolClass, { userCount: members.length });
     publishChange(context, 'admin', { roles: ['admin'] });
     return buildActivationCodeSpreadsheet(context, issuedCodes, language);

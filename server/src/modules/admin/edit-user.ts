@@ -41,7 +41,11 @@ async function changeRole(context: UserContext, user: User, role: Role): Promise
   context.events.disconnect([channels.user(user.id)]);
 }
 
-export function updateUser(outerContext: UserContext, userId: string, input: UserUpdate): Promise<AdminUserDetail> {
+export function updateUser(
+  outerContext: UserContext,
+  userId: string,
+  input: UserUpdate,
+): Promise<AdminUserDetail> {
   return changeUser(outerContext, userId, async (context, user) => {
     const { role = user.role, classIds, ...profile } = input;
     assertClassesAllowed(role, classIds);

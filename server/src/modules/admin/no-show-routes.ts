@@ -1,7 +1,8 @@
+import { z } from '@hono/zod-openapi';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { getNoShowSummary, waiveNoShow } from '../bookings/no-shows.ts';
-import { noShowSummarySchema } from '../bookings/schemas.ts';
+import { getNoShowSummary, listCountedNoShows, waiveNoShow } from '../bookings/no-shows.ts';
+import { noShowSchema, noShowSummarySchema } from '../bookings/schemas.ts';
 import { getUserRow } from './user-changes.ts';
 
 export const adminNoShowRoutes = [
@@ -12,10 +13,13 @@ export const adminNoShowRoutes = [
     path: '/admin/users/{id}/no-shows',
     access: ['admin'],
     params: idParamsSchema,
-    response: noShowSummarySchema,
+    response: z.object({ summary: noShowSummarySchema, items: z.array(noShowSchema) }),
     handler: async (context, { params }) => {
       const user = await getUserRow(context, params.id);
-      return getNoShowSummary(context, user.id);
+      return {
+        summary: await getNoShowSummary(context, user.id),
+        items: await listCountedNoShows(context, user.id),
+      };
     },
   }),
   defineRoute({

@@ -36,7 +36,9 @@ test('the preview lists only the bookings in the range', async () => {
   const { admin, bookRoom } = await createFixture();
   const { id } = (await bookRoom('2027-03-04')).body;
   await bookRoom('2027-03-05');
-  const { body } = await admin.get('/admin/closures/affected-bookings?startDate=2027-03-02&endDate=2027-03-04');
+  const { body } = await admin.get(
+    '/admin/closures/affected-bookings?startDate=2027-03-02&endDate=2027-03-04',
+  );
   expect(body.items).toMatchObject([{ id, status: 'confirmed' }]);
 });
 
@@ -62,7 +64,10 @@ test('deleting a closure in progress keeps its past dates closed', async () => {
   school.setTime('2027-03-03T09:00+08:00');
   await admin.delete(`/admin/closures/${id}`);
   const context = school.getContext();
-  expect([await isSchoolClosed(context, '2027-03-02'), await isSchoolClosed(context, '2027-03-03')]).toEqual([true, false]);
+  expect([await isSchoolClosed(context, '2027-03-02'), await isSchoolClosed(context, '2027-03-03')]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('the list omits a closure that has ended', async () => {
@@ -76,7 +81,9 @@ test('the list omits a closure that has ended', async () => {
 test('an overlapping closure is refused', async () => {
   const { createClosure } = await createFixture();
   await createClosure();
-  expect((await createClosure({ startDate: '2027-03-04', endDate: '2027-03-09' })).body.code).toBe('CLOSURE_OVERLAP');
+  expect((await createClosure({ startDate: '2027-03-04', endDate: '2027-03-09' })).body.code).toBe(
+    'CLOSURE_OVERLAP',
+  );
 });
 
 test.each([

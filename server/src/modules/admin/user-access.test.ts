@@ -37,7 +37,9 @@ test('disabling cancels future bookings and keeps their record', async () => {
 test('disabling freezes the card', async () => {
   const { admin, student, studentPath } = await createFixture();
   await admin.post(`${studentPath}/disable`);
-  expect(await db.select().from(cards).where(eq(cards.userId, student.id))).toMatchObject([{ status: 'frozen' }]);
+  expect(await db.select().from(cards).where(eq(cards.userId, student.id))).toMatchObject([
+    { status: 'frozen' },
+  ]);
 });
 
 test('an enabled user signs in with their previous password', async () => {
@@ -75,7 +77,9 @@ test('of two administrators who disable each other concurrently, one succeeds', 
 test('the list filters locked users', async () => {
   const { admin, student, lockStudent } = await createFixture();
   await lockStudent();
-  expect((await admin.get('/admin/users?status=locked')).body.items).toMatchObject([{ id: student.id, status: 'locked' }]);
+  expect((await admin.get('/admin/users?status=locked')).body.items).toMatchObject([
+    { id: student.id, status: 'locked' },
+  ]);
 });
 
 test('unlocking lets the user sign in at once', async () => {
@@ -90,7 +94,7 @@ test('a waived no-show no longer counts', async () => {
   const booking = await createBooking();
   school.setTime('2027-03-01T19:00+08:00');
   await school.runJobs();
-  const countNoShows = async () => (await admin.get(`${studentPath}/no-shows`)).body.noShows.length;
+  const countNoShows = async () => (await admin.get(`${studentPath}/no-shows`)).body.items.length;
   expect(await countNoShows()).toBe(1);
   await admin.post(`/admin/bookings/${booking.id}/waive-no-show`);
   expect(await countNoShows()).toBe(0);

@@ -3,7 +3,11 @@ import { getOnlyRow } from '../../db/client.ts';
 import { ApiError } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { recordAudit } from '../audit/service.ts';
-import { issueActivationCodes, voidActivationCode, type IssuedActivationCode } from '../auth/activation-codes.ts';
+import {
+  issueActivationCodes,
+  voidActivationCode,
+  type IssuedActivationCode,
+} from '../auth/activation-codes.ts';
 import { clearSignInFailures } from '../auth/lockout.ts';
 import { closePasswordResetRequest } from '../auth/password-resets.ts';
 import { endSessionsOfUser } from '../auth/sessions.ts';
@@ -44,7 +48,10 @@ export function unlockUser(outerContext: UserContext, userId: string): Promise<A
 }
 
 /** Also answers the user's "Forgot password" request. The current password works until the code is used. */
-export function issueActivationCode(outerContext: SchoolContext, userId: string): Promise<IssuedActivationCode> {
+export function issueActivationCode(
+  outerContext: SchoolContext,
+  userId: string,
+): Promise<IssuedActivationCode> {
   return runInTransaction(outerContext, async context => {
     const user = await getUserRow(context, userId);
     if (user.status === 'disabled') {
@@ -60,6 +67,7 @@ export function issueActivationCode(outerContext: SchoolContext, userId: string)
 
 export async function dismissPasswordResetRequest(outerContext: UserContext, userId: string): Promise<void> {
   await changeUser(outerContext, userId, async (context, user) => {
-    if (await closePasswordResetRequest(context, userId)) await recordAudit(context, 'passwordResetDismissed', user);
+    if (await closePasswordResetRequest(context, userId))
+      await recordAudit(context, 'passwordResetDismissed', user);
   });
 }

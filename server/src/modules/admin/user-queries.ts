@@ -1,12 +1,7 @@
 import { and, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
 import type { SchoolContext, UserContext } from '../../context.ts';
 import { requireRow } from '../../http/errors.ts';
-import {
-  buildPage,
-  buildTimeCursorCondition,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.ts';
+import { buildPage, buildTimeCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
 import { activationCodes, passwordResetRequests, signInFailures } from '../auth/tables.ts';
 import { maskPhone } from '../users/account.ts';
 import { buildUserListCondition } from '../users/list-users.ts';
@@ -35,7 +30,10 @@ function buildLockoutCondition({ school, now }: SchoolContext) {
   );
 }
 
-export async function listAdminUsers(context: UserContext, query: AdminUserListQuery): Promise<Page<AdminUser>> {
+export async function listAdminUsers(
+  context: UserContext,
+  query: AdminUserListQuery,
+): Promise<Page<AdminUser>> {
   const rows = await context.db
     .select({ ...userSummaryColumns, status: accountStatus })
     .from(users)
@@ -75,7 +73,10 @@ export async function getAdminUserDetail(context: SchoolContext, userId: string)
     })
     .from(users)
     .leftJoin(signInFailures, buildLockoutCondition(context))
-    .leftJoin(activationCodes, and(eq(activationCodes.userId, users.id), gt(activationCodes.expiresAt, context.now)))
+    .leftJoin(
+      activationCodes,
+      and(eq(activationCodes.userId, users.id), gt(activationCodes.expiresAt, context.now)),
+    )
     .leftJoin(passwordResetRequests, eq(passwordResetRequests.userId, users.id))
     .where(and(eq(users.schoolId, context.school.id), eq(users.id, userId)));
   const { phone, ...user } = requireRow(rows, 'User');
@@ -92,7 +93,12 @@ export async function listPasswordResetRequests(
     .select({ user: userSummaryColumns, requestedAt })
     .from(passwordResetRequests)
     .innerJoin(users, eq(users.id, userId))
-    .where(and(eq(schoolId, context.school.id), buildTimeCursorCondition(query.cursor, requestedAt, userId, 'asc')))
+    .where(
+      and(
+        eq(schoolId, context.school.id),
+        buildTimeCursorCondition(query.cursor, requestedAt, userId, 'asc'),
+      ),
+    )
     .orderBy(requestedAt, userId)
     .limit(query.limit + 1);
   return buildPage(rows, query.limit, row => [row.requestedAt, row.user.id]);

@@ -14,7 +14,9 @@ const MAX_CLASSES_PER_USER = 100;
 const accountStatusSchema = z.enum(['active', 'notActivated', 'locked', 'disabled']).openapi('AccountStatus');
 export type AccountStatus = z.output<typeof accountStatusSchema>;
 
-export const adminUserListQuerySchema = userListQuerySchema.extend({ status: accountStatusSchema.optional() });
+export const adminUserListQuerySchema = userListQuerySchema.extend({
+  status: accountStatusSchema.optional(),
+});
 export type AdminUserListQuery = z.output<typeof adminUserListQuerySchema>;
 
 export const adminUserSchema = z

@@ -8,7 +8,10 @@ import type { AuditEntry, AuditQuery } from './schemas.ts';
 import { auditEntries } from './tables.ts';
 
 /** Newest first. */
-export async function listAuditEntries({ db, school }: SchoolContext, query: AuditQuery): Promise<Page<AuditEntry>> {
+export async function listAuditEntries(
+  { db, school }: SchoolContext,
+  query: AuditQuery,
+): Promise<Page<AuditEntry>> {
   const { id, action, actorId, subjectName, details, at } = auditEntries;
   const { search, startDate, endDate } = query;
   const getDayStart = (date: string): Date => getLocalInstant(date, 0, school.timezone);

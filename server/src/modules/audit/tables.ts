@@ -20,5 +20,8 @@ export const auditEntries = pgTable(
     details: jsonb().$type<AuditDetails>().notNull(),
     at: timestampColumn().notNull(),
   },
-  table => [index().on(table.schoolId, table.at, table.id), index().on(table.schoolId, table.action, table.at, table.id)],
+  table => [
+    index().on(table.schoolId, table.at, table.id),
+    index().on(table.schoolId, table.action, table.at, table.id),
+  ],
 );

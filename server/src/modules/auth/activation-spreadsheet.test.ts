@@ -6,7 +6,10 @@ import { buildActivationCodeSpreadsheet } from './activation-spreadsheet.ts';
 
 async function readWorksheets(school, users, language = 'en') {
   const context = school.getContext();
-  const issuedCodes = await issueActivationCodes(context, users.map(user => user.id));
+  const issuedCodes = await issueActivationCodes(
+    context,
+    users.map(user => user.id),
+  );
   return readExcelFile((await buildActivationCodeSpreadsheet(context, issuedCodes, language)).content);
 }
 
@@ -20,7 +23,9 @@ test('has a worksheet per class, one for staff and one for students without a cl
 
 test('keeps the leading zeros of an account number', async () => {
   const school = await createTestSchool();
-  const [worksheet] = await readWorksheets(school, [await school.createUser('student', { accountNo: '001234' })]);
+  const [worksheet] = await readWorksheets(school, [
+    await school.createUser('student', { accountNo: '001234' }),
+  ]);
   expect(worksheet.data[1]).toContain('001234');
 });
 

@@ -14,7 +14,12 @@ async function createFixture() {
   const issueCode = async () => (await admin.post(`/admin/users/${user.id}/activation-code`)).body.code;
   const code = await issueCode();
   const activate = (overrides = {}) =>
-    school.anonymous.post('/auth/activate', { ...account, activationCode: code, password: NEW_PASSWORD, ...overrides });
+    school.anonymous.post('/auth/activate', {
+      ...account,
+      activationCode: code,
+      password: NEW_PASSWORD,
+      ...overrides,
+    });
   const signIn = password => school.anonymous.post('/auth/login', { ...account, password });
   return { school, admin, user, code, issueCode, activate, signIn };
 }

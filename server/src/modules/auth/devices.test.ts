@@ -8,7 +8,9 @@ const NEW_PASSWORD = 'a new password';
 async function createFixture() {
   const school = await createTestSchool();
   const user = await school.createUser();
-  const tablet = school.createClient((await createSession(school.getContext(), user.id, 'Tablet')).accessToken);
+  const tablet = school.createClient(
+    (await createSession(school.getContext(), user.id, 'Tablet')).accessToken,
+  );
   const tabletSessionId = (await tablet.get('/me/sessions')).body.items[0].id;
   const changePassword = (overrides = {}) =>
     user.put('/me/password', { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD, ...overrides });
@@ -56,5 +58,7 @@ test('changing the password needs the current one', async () => {
 
 test('a new password of 7 characters is refused', async () => {
   const { changePassword } = await createFixture();
-  expect((await changePassword({ newPassword: '1234567' })).body.fields).toMatchObject([{ path: 'newPassword' }]);
+  expect((await changePassword({ newPassword: '1234567' })).body.fields).toMatchObject([
+    { path: 'newPassword' },
+  ]);
 });

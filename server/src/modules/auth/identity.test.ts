@@ -11,7 +11,11 @@ async function createFixture() {
   const school = await createTestSchool();
   const user = await school.createUser();
   const enrolKey = (overrides = {}, client = user) =>
-    client.put('/me/biometric-key', { password: TEST_PASSWORD, publicKey: encodeKey(deviceKeys.publicKey), ...overrides });
+    client.put('/me/biometric-key', {
+      password: TEST_PASSWORD,
+      publicKey: encodeKey(deviceKeys.publicKey),
+      ...overrides,
+    });
   async function createProof(privateKey = deviceKeys.privateKey) {
     const { challenge } = (await user.post('/auth/challenges')).body;
     return { challenge, signature: sign('sha256', Buffer.from(challenge), privateKey).toString('base64') };
@@ -69,7 +73,9 @@ test('refuses a challenge after 2 minutes', async () => {
 
 test("refuses another session's challenge", async () => {
   const { school, user, enrolKey, createProof } = await createFixture();
-  const otherDevice = school.createClient((await createSession(school.getContext(), user.id, 'Tablet')).accessToken);
+  const otherDevice = school.createClient(
+    (await createSession(school.getContext(), user.id, 'Tablet')).accessToken,
+  );
   await enrolKey();
   await enrolKey({}, otherDevice);
   expect((await otherDevice.post('/auth/confirm-identity', await createProof())).status).toBe(403);

@@ -10,7 +10,10 @@ const countRows = (school, table) => db.$count(table, eq(table.schoolId, school.
 test('purges expired sessions and keeps current ones', async () => {
   const school = await createTestSchool();
   const [idleUser] = [await school.createUser(), await school.createUser()];
-  await db.update(sessions).set({ expiresAt: new Date(0) }).where(eq(sessions.userId, idleUser.id));
+  await db
+    .update(sessions)
+    .set({ expiresAt: new Date(0) })
+    .where(eq(sessions.userId, idleUser.id));
   await school.runJobs();
   expect(await countRows(school, sessions)).toBe(1);
 });

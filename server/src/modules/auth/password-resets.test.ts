@@ -6,7 +6,11 @@ async function createFixture() {
   const admin = await school.createUser('admin');
   const user = await school.createUser();
   const requestReset = (overrides = {}) =>
-    school.anonymous.post('/auth/forgot-password', { schoolCode: school.code, accountNo: user.accountNo, ...overrides });
+    school.anonymous.post('/auth/forgot-password', {
+      schoolCode: school.code,
+      accountNo: user.accountNo,
+      ...overrides,
+    });
   const listRequesterIds = async () =>
     (await admin.get('/admin/password-reset-requests')).body.items.map(request => request.user.id);
   return { school, admin, user, requestReset, listRequesterIds };
@@ -31,7 +35,9 @@ test('notifies the administrators once for repeated requests', async () => {
   const { school, admin, user, requestReset } = await createFixture();
   await requestReset();
   await requestReset();
-  expect(await school.listNotifications(admin)).toMatchObject([{ kind: 'passwordResetRequested', subjectId: user.id }]);
+  expect(await school.listNotifications(admin)).toMatchObject([
+    { kind: 'passwordResetRequested', subjectId: user.id },
+  ]);
 });
 
 test('files no request for a disabled user', async () => {

@@ -39,7 +39,10 @@ test('a name in use is refused', async () => {
 
 test('an update changes the name and grade', async () => {
   const { admin, classPath } = await createFixture();
-  expect((await admin.put(classPath, { name: '11A', grade: 11 })).body).toMatchObject({ name: '11A', grade: 11 });
+  expect((await admin.put(classPath, { name: '11A', grade: 11 })).body).toMatchObject({
+    name: '11A',
+    grade: 11,
+  });
 });
 
 test('adding a member twice adds them once', async () => {
@@ -77,7 +80,9 @@ test('class activation codes go only to members who have not activated', async (
   const { school, admin, classPath } = await createFixture();
   const newStudent = await school.createUser('student', { passwordHash: null });
   await admin.put(`${classPath}/members/${newStudent.id}`);
-  const [worksheet] = await readExcelFile((await admin.post(`${classPath}/activation-codes?language=en`)).body);
+  const [worksheet] = await readExcelFile(
+    (await admin.post(`${classPath}/activation-codes?language=en`)).body,
+  );
   expect(worksheet.data.slice(1).map(([name]) => name)).toEqual([newStudent.name]);
 });
 
@@ -86,8 +91,11 @@ test.each([
   ['put', '', { name: 'Renamed', grade: 1 }],
   ['delete', ''],
   ['post', '/activation-codes?language=en'],
-])("%s /admin/classes/{id}%s does not find another school's class", async (method, suffix, body = undefined) => {
-  const { classPath } = await createFixture();
-  const foreignAdmin = await (await createTestSchool()).createUser('admin');
-  expect((await foreignAdmin[method](classPath + suffix, body)).status).toBe(404);
-});
+])(
+  "%s /admin/classes/{id}%s does not find another school's class",
+  async (method, suffix, body = undefined) => {
+    const { classPath } = await createFixture();
+    const foreignAdmin = await (await createTestSchool()).createUser('admin');
+    expect((await foreignAdmin[method](classPath + suffix, body)).status).toBe(404);
+  },
+);

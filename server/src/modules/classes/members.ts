@@ -24,7 +24,8 @@ export async function replaceClassesOfUser(
     .from(classes)
     .where(and(eq(classes.schoolId, school.id), matchAnyId(classes.id, classIds)))
     .for('key share');
-  if (classRows.length < new Set(classIds).size) throw new ApiError('NOT_FOUND', 'A class in classIds was not found');
+  if (classRows.length < new Set(classIds).size)
+    throw new ApiError('NOT_FOUND', 'A class in classIds was not found');
 
   const removedRows = await db
     .delete(classMembers)

@@ -20,8 +20,15 @@ function translateNameConflict(error: unknown): never {
 }
 
 /** Prevents a concurrent deletion until the transaction ends. */
-export async function lockClass(context: SchoolContext, classId: string): Promise<typeof classes.$inferSelect> {
-  const rows = await context.db.select().from(classes).where(buildClassCondition(context, classId)).for('no key update');
+export async function lockClass(
+  context: SchoolContext,
+  classId: string,
+): Promise<typeof classes.$inferSelect> {
+  const rows = await context.db
+    .select()
+    .from(classes)
+    .where(buildClassCondition(context, classId))
+    .for('no key update');
   return requireRow(rows, 'Class');
 }
 
@@ -51,7 +58,11 @@ export function createClass(outerContext: UserContext, input: ClassInput): Promi
   });
 }
 
-export function updateClass(outerContext: UserContext, classId: string, input: ClassInput): Promise<ClassDetail> {
+export function updateClass(
+  outerContext: UserContext,
+  classId: string,
+  input: ClassInput,
+): Promise<ClassDetail> {
   return runInTransaction(outerContext, async context => {
     const rows = await context.db
       .update(classes)

@@ -30,7 +30,12 @@ export function listUpcomingClosures({ db, school, now }: SchoolContext): Promis
   return db
     .select(closureColumns)
     .from(schoolClosures)
-    .where(and(eq(schoolClosures.schoolId, school.id), gte(schoolClosures.endDate, getLocalDate(now, school.timezone))))
+    .where(
+      and(
+        eq(schoolClosures.schoolId, school.id),
+        gte(schoolClosures.endDate, getLocalDate(now, school.timezone)),
+      ),
+    )
     .orderBy(schoolClosures.startDate);
 }
 
@@ -42,9 +47,13 @@ export async function insertClosure(context: SchoolContext, input: ClosureInput)
     throw new ApiError('CLOSURE_OVERLAP', 'Another closure covers a date from startDate to endDate');
   }
   if (closures.length >= MAX_UPCOMING_CLOSURES) {
-    throw new ApiError('CLOSURE_LIMIT_EXCEEDED', `The school has ${MAX_UPCOMING_CLOSURES} upcoming closures`, {
-      limit: MAX_UPCOMING_CLOSURES,
-    });
+    throw new ApiError(
+      'CLOSURE_LIMIT_EXCEEDED',
+      `The school has ${MAX_UPCOMING_CLOSURES} upcoming closures`,
+      {
+        limit: MAX_UPCOMING_CLOSURES,
+      },
+    );
   }
   const rows = await context.db
     .insert(schoolClosures)
@@ -61,9 +70,15 @@ export async function endClosure({ db, school, now }: SchoolContext, closureId: 
     eq(schoolClosures.id, closureId),
     gte(schoolClosures.endDate, today),
   );
-  const closure = requireRow(await db.select(closureColumns).from(schoolClosures).where(condition), 'Closure');
+  const closure = requireRow(
+    await db.select(closureColumns).from(schoolClosures).where(condition),
+    'Closure',
+  );
   if (closure.startDate < today) {
-    await db.update(schoolClosures).set({ endDate: addCalendarDays(today, -1) }).where(condition);
+    await db
+      .update(schoolClosures)
+      .set({ endDate: addCalendarDays(today, -1) })
+      .where(condition);
   } else {
     await db.delete(schoolClosures).where(condition);
   }

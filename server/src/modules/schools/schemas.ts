@@ -8,7 +8,10 @@ export const phoneSchema = z
   .string()
   .trim()
   .max(24)
-  .regex(/^\+?[ ()-]*(\d[ ()-]*){3,}$/, 'Expected at least 3 digits, optionally with +, spaces, hyphens or brackets');
+  .regex(
+    /^\+?[ ()-]*(\d[ ()-]*){3,}$/,
+    'Expected at least 3 digits, optionally with +, spaces, hyphens or brackets',
+  );
 
 function isNamedTimezone(timezone: string): boolean {
   try {
@@ -20,7 +23,9 @@ function isNamedTimezone(timezone: string): boolean {
 }
 
 function hasTwoMinorDigits(currency: string): boolean {
-  return new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits === 2;
+  return (
+    new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits === 2
+  );
 }
 
 export const schoolCreationSchema = z.object({
@@ -34,14 +39,23 @@ export const schoolCreationSchema = z.object({
       error: 'Expected an ISO 4217 code such as CNY',
       abort: true,
     })
-    .refine(hasTwoMinorDigits, 'Expected a currency with 2 minor digits, because amounts are stored in cents'),
+    .refine(
+      hasTwoMinorDigits,
+      'Expected a currency with 2 minor digits, because amounts are stored in cents',
+    ),
 });
 export type SchoolCreation = z.output<typeof schoolCreationSchema>;
 
-export const schoolUpdateSchema = z.object({ name: schoolNameSchema, emergencyPhone: phoneSchema.nullable() });
+export const schoolUpdateSchema = z.object({
+  name: schoolNameSchema,
+  emergencyPhone: phoneSchema.nullable(),
+});
 export type SchoolUpdate = z.output<typeof schoolUpdateSchema>;
 
-export const dateRangeSchema = z.object({ startDate: dateSchema, endDate: dateSchema.describe('Inclusive.') });
+export const dateRangeSchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema.describe('Inclusive.'),
+});
 export type DateRange = z.output<typeof dateRangeSchema>;
 
 export const closureInputSchema = dateRangeSchema.extend({ name: defineTextSchema(60) });

@@ -8,7 +8,10 @@ import { schools, type School } from './tables.ts';
 import { toSchoolView } from './view.ts';
 
 /** Returns undefined when `input.code` is in use. */
-export async function insertSchoolRow(context: BaseContext, input: SchoolCreation): Promise<School | undefined> {
+export async function insertSchoolRow(
+  context: BaseContext,
+  input: SchoolCreation,
+): Promise<School | undefined> {
   const [school] = await context.db.insert(schools).values(input).onConflictDoNothing().returning();
   return school;
 }

@@ -12,7 +12,8 @@ async function createFixture() {
   return { admin, teacher, student, schoolClass };
 }
 
-const listNames = async (caller, query = '') => (await caller.get(`/users?${query}`)).body.items.map(user => user.name);
+const listNames = async (caller, query = '') =>
+  (await caller.get(`/users?${query}`)).body.items.map(user => user.name);
 
 test('an administrator gets every active user by name', async () => {
   const { admin } = await createFixture();
