@@ -86,7 +86,7 @@ export async function listActiveRollCalls(context: UserContext): Promise<ActiveR
     ownEntry: entry && {
       status: entry.status,
       isReceived: entry.receivedAt !== null,
-      awaitsAnswer: entry.status === 'unaccounted',
+      awaitsAnswer: entry.answer === null || entry.status === 'unaccounted',
     },
   }));
 }
