@@ -1,3 +1,4 @@
 import type { ServerModule } from '../module.ts';
+import { messageRoutes } from './routes.ts';
 
-export const messagesModule: ServerModule = { name: 'messages', routes: [], jobs: [] };
+export const messagesModule: ServerModule = { name: 'messages', routes: messageRoutes, jobs: [] };

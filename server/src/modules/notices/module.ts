@@ -1,3 +1,4 @@
 import type { ServerModule } from '../module.ts';
+import { noticeRoutes } from './routes.ts';
 
-export const noticesModule: ServerModule = { name: 'notices', routes: [], jobs: [] };
+export const noticesModule: ServerModule = { name: 'notices', routes: noticeRoutes, jobs: [] };

@@ -1,0 +1,9 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { UserContext } from '../../context.ts';
+import { classes } from './tables.ts';
+
+/** Matches every class of the school for an administrator, and the caller's own classes for anyone else. */
+export function buildOwnClassCondition({ school, actor }: UserContext): SQL | undefined {
+  const membershipCondition = sql`${classes.id} in (select class_id from class_members where user_id = ${actor.id})`;
+  return and(eq(classes.schoolId, school.id), actor.role === 'admin' ? undefined : membershipCondition);
+}
