@@ -1,3 +1,9 @@
 import type { ServerModule } from '../module.ts';
+import { purgeHealthCoordinates } from './jobs.ts';
+import { healthRoutes } from './routes.ts';
 
-export const healthModule: ServerModule = { name: 'health', routes: [], jobs: [] };
+export const healthModule: ServerModule = {
+  name: 'health',
+  routes: healthRoutes,
+  jobs: [purgeHealthCoordinates],
+};

@@ -20,7 +20,10 @@ export async function isContact(context: UserContext, userId: string): Promise<b
   return (await context.db.$count(users, and(eq(users.id, userId), buildContactCondition(context)))) > 0;
 }
 
-export async function listContacts(context: UserContext, query: ContactListQuery): Promise<Page<UserSummary>> {
+export async function listContacts(
+  context: UserContext,
+  query: ContactListQuery,
+): Promise<Page<UserSummary>> {
   const rows = await context.db
     .select(userSummaryColumns)
     .from(users)

@@ -2,7 +2,13 @@ import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { UserContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
-import { buildPage, buildTimeCursorCondition, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  buildTimeCursorCondition,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { getUserSummary, userSummaryColumns } from '../users/queries.ts';
 import { users } from '../users/tables.ts';
 import { isContact } from './contacts.ts';
@@ -45,7 +51,11 @@ export async function getThread(context: UserContext, peerId: string): Promise<T
   return { peer, sharedClassNames, canSend, maxMessageLength: MAX_MESSAGE_LENGTH };
 }
 
-export async function listMessages(context: UserContext, peerId: string, query: PageQuery): Promise<Page<Message>> {
+export async function listMessages(
+  context: UserContext,
+  peerId: string,
+  query: PageQuery,
+): Promise<Page<Message>> {
   const threadId = await findThreadId(context, peerId);
   if (!threadId) {
     await getThread(context, peerId);
@@ -94,5 +104,8 @@ export async function listThreads(context: UserContext, query: PageQuery): Promi
     .orderBy(desc(threads.lastMessageAt), desc(threads.id))
     .limit(query.limit + 1);
   const { items, nextCursor } = buildPage(rows, query.limit, row => [row.lastMessageAt, row.threadId]);
-  return { items: items.map(({ peer, lastMessage, unreadCount }) => ({ peer, lastMessage, unreadCount })), nextCursor };
+  return {
+    items: items.map(({ peer, lastMessage, unreadCount }) => ({ peer, lastMessage, unreadCount })),
+    nextCursor,
+  };
 }

@@ -28,7 +28,10 @@ export function sendMessage(outerContext: UserContext, request: SendMessageReque
     const { actor } = context;
     const recipient = await getUserSummary(context, request.recipientId);
     if (!(await isContact(context, recipient.id))) {
-      throw new ApiError('CHAT_NOT_ALLOWED', 'Caller and recipientId are not a student and a teacher of one class');
+      throw new ApiError(
+        'CHAT_NOT_ALLOWED',
+        'Caller and recipientId are not a student and a teacher of one class',
+      );
     }
 
     const threadId = await upsertThread(context, recipient.id);
@@ -56,7 +59,11 @@ export function sendMessage(outerContext: UserContext, request: SendMessageReque
 }
 
 /** Marks the messages from `peerId`, up to and including `lastMessageId`, as read. */
-export function markMessagesRead(outerContext: UserContext, peerId: string, lastMessageId: string): Promise<void> {
+export function markMessagesRead(
+  outerContext: UserContext,
+  peerId: string,
+  lastMessageId: string,
+): Promise<void> {
   return runInTransaction(outerContext, async context => {
     const { db, actor } = context;
     const receivedCondition = and(eq(messages.recipientId, actor.id), eq(messages.senderId, peerId));

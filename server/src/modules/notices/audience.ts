@@ -3,7 +3,7 @@ import type { UserContext } from '../../context.ts';
 import { matchAnyId } from '../../db/columns.ts';
 import { ApiError } from '../../http/errors.ts';
 import { classes, classMembers } from '../classes/tables.ts';
-import { buildOwnClassCondition } from '../classes/visibility.ts';
+import { listOwnClasses } from '../classes/visibility.ts';
 import { MAX_FILE_BYTES } from '../files/schemas.ts';
 import { users } from '../users/tables.ts';
 import {
@@ -18,14 +18,6 @@ interface ResolvedAudience {
   summary: AudienceSummary;
   /** A condition on `users`: the audience's active members, without the author. */
   recipientCondition: SQL | undefined;
-}
-
-function listOwnClasses(context: UserContext, condition?: SQL): Promise<ComposeOptions['classes']> {
-  return context.db
-    .select({ id: classes.id, name: classes.name })
-    .from(classes)
-    .where(and(buildOwnClassCondition(context), condition))
-    .orderBy(classes.grade, classes.name);
 }
 
 export async function getComposeOptions(context: UserContext): Promise<ComposeOptions> {
@@ -68,7 +60,10 @@ function buildMembershipCondition(context: UserContext, audience: NoticeAudience
 }
 
 /** Throws NOT_FOUND if `audience` names a class that the caller may not address. */
-export async function resolveAudience(context: UserContext, audience: NoticeAudience): Promise<ResolvedAudience> {
+export async function resolveAudience(
+  context: UserContext,
+  audience: NoticeAudience,
+): Promise<ResolvedAudience> {
   return {
     summary: { type: audience.type, names: await listAudienceNames(context, audience) },
     recipientCondition: and(
@@ -80,7 +75,10 @@ export async function resolveAudience(context: UserContext, audience: NoticeAudi
   };
 }
 
-export async function countRecipients(context: UserContext, audience: NoticeAudience): Promise<RecipientCount> {
+export async function countRecipients(
+  context: UserContext,
+  audience: NoticeAudience,
+): Promise<RecipientCount> {
   const { recipientCondition } = await resolveAudience(context, audience);
   return { recipientCount: await context.db.$count(users, recipientCondition) };
 }

@@ -42,12 +42,25 @@ export function publishNotice(outerContext: UserContext, request: PublishNoticeR
     const { id } = getOnlyRow(
       await db
         .insert(notices)
-        .values({ schoolId: school.id, authorId: actor.id, audience: summary, title, body, urgent, createdAt: now })
+        .values({
+          schoolId: school.id,
+          authorId: actor.id,
+          audience: summary,
+          title,
+          body,
+          urgent,
+          createdAt: now,
+        })
         .returning({ id: notices.id }),
     );
     await insertAttachments(context, id, request.fileIds);
     await insertRecipients(context, id, recipientIds);
-    await recordAudit(context, 'noticePublished', { id, name: title }, { recipientCount: recipientIds.length });
+    await recordAudit(
+      context,
+      'noticePublished',
+      { id, name: title },
+      { recipientCount: recipientIds.length },
+    );
     await notifyUsers(context, recipientIds, {
       kind: 'noticePublished',
       subjectId: id,

@@ -34,7 +34,10 @@ function buildSearchCondition(search: string | undefined): SQL | undefined {
   return or(...[notices.title, notices.body, users.name].map(column => matchSubstring(column, search)));
 }
 
-export async function listReceivedNotices(context: UserContext, query: NoticeListQuery): Promise<Page<ReceivedNotice>> {
+export async function listReceivedNotices(
+  context: UserContext,
+  query: NoticeListQuery,
+): Promise<Page<ReceivedNotice>> {
   const { createdAt, noticeId } = noticeRecipients;
   const rows = await context.db
     .select({ ...listItemColumns, isRead: sql<boolean>`${noticeRecipients.readAt} is not null` })
@@ -53,7 +56,10 @@ export async function listReceivedNotices(context: UserContext, query: NoticeLis
   return buildPage(rows, query.limit, notice => [notice.createdAt, notice.id]);
 }
 
-export async function listSentNotices(context: UserContext, query: NoticeListQuery): Promise<Page<SentNotice>> {
+export async function listSentNotices(
+  context: UserContext,
+  query: NoticeListQuery,
+): Promise<Page<SentNotice>> {
   const rows = await context.db
     .select({
       ...listItemColumns,
@@ -79,7 +85,11 @@ export function isReminderAllowed(remindedAt: NoticeRow['remindedAt'], now: Date
   return remindedAt === null || addMinutes(remindedAt, REMINDER_INTERVAL_MINUTES) <= now;
 }
 
-async function getDelivery(context: UserContext, noticeId: string, remindedAt: Date | null): Promise<NoticeDelivery> {
+async function getDelivery(
+  context: UserContext,
+  noticeId: string,
+  remindedAt: Date | null,
+): Promise<NoticeDelivery> {
   const counts = getOnlyRow(
     await context.db
       .select({ recipientCount: count(), readCount: count(noticeRecipients.readAt) })
@@ -103,8 +113,13 @@ export async function getNotice(context: UserContext, noticeId: string): Promise
     })
     .from(notices)
     .innerJoin(users, eq(users.id, notices.authorId))
-    .leftJoin(noticeRecipients, and(eq(noticeRecipients.noticeId, notices.id), eq(noticeRecipients.userId, actor.id)))
-    .where(and(eq(notices.id, noticeId), or(eq(notices.authorId, actor.id), isNotNull(noticeRecipients.userId))));
+    .leftJoin(
+      noticeRecipients,
+      and(eq(noticeRecipients.noticeId, notices.id), eq(noticeRecipients.userId, actor.id)),
+    )
+    .where(
+      and(eq(notices.id, noticeId), or(eq(notices.authorId, actor.id), isNotNull(noticeRecipients.userId))),
+    );
   const { remindedAt, ...notice } = requireRow(rows, 'Notice');
 
   const attachments = await db

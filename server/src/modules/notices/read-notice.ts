@@ -29,7 +29,11 @@ export function markNoticeRead(outerContext: UserContext, noticeId: string): Pro
   });
 }
 
-export async function downloadAttachment(context: UserContext, noticeId: string, fileId: string): Promise<FileDownload> {
+export async function downloadAttachment(
+  context: UserContext,
+  noticeId: string,
+  fileId: string,
+): Promise<FileDownload> {
   const { attachments } = await getNotice(context, noticeId);
   const matchingAttachments = attachments.filter(attachment => attachment.id === fileId);
   return readFile(context, requireRow(matchingAttachments, 'Attachment').id);
