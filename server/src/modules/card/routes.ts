@@ -1,8 +1,9 @@
 import { definePageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { confirmIdentity, identityProofSchema } from '../auth/identity.ts';
 import { ALL_ROLES } from '../users/tables.ts';
-import { freezeCardOfUser } from './freeze.ts';
+import { freezeCardOfUser, unfreezeCardOfUser } from './freeze.ts';
 import { createPayCode, getPayCodeUsage } from './pay-codes.ts';
 import { getCard } from './queries.ts';
 import {
@@ -43,6 +44,20 @@ export const cardRoutes = [
     response: cardSchema,
     async handler(context) {
       await freezeCardOfUser(context, context.actor.id);
+      return getCard(context, context.actor.id);
+    },
+  }),
+  defineRoute({
+    operationId: 'unfreezeCard',
+    summary: "Unfreeze the caller's card with a password or a biometric signature",
+    method: 'post',
+    path: '/card/unfreeze',
+    access: ALL_ROLES,
+    body: identityProofSchema,
+    response: cardSchema,
+    async handler(context, { body }) {
+      await confirmIdentity(context, body);
+      await unfreezeCardOfUser(context, context.actor.id);
       return getCard(context, context.actor.id);
     },
   }),

@@ -2,6 +2,7 @@ import { subHours } from 'date-fns';
 import { and, eq, lt } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
 import type { Terminal } from '../terminals/tables.ts';
+import { reportRestrictedVisits } from './restricted-zones.ts';
 import { locationEvents } from './tables.ts';
 
 export const RETENTION_DAYS = 30;
@@ -17,7 +18,7 @@ export function getRetentionStart(now: Date): Date {
   return subHours(now, RETENTION_DAYS * 24);
 }
 
-/** Stores the detections that are not repeats. Call it in a transaction. */
+/** Stores the detections that are not repeats and checks them against the zone's restriction. Call it in a transaction. */
 export async function recordDetections(
   context: SchoolContext,
   terminal: DetectionSource,
@@ -32,7 +33,8 @@ export async function recordDetections(
       (first, second) =>
         first.at.getTime() - second.at.getTime() || first.userId.localeCompare(second.userId),
     );
-  await context.db.insert(locationEvents).values(rows).onConflictDoNothing();
+  const events = await context.db.insert(locationEvents).values(rows).onConflictDoNothing().returning();
+  await reportRestrictedVisits(context, terminal.zoneId, events);
 }
 
 export function recordDetection(

@@ -1,5 +1,8 @@
 import { z } from '@hono/zod-openapi';
-import { defineTextSchema, idSchema } from '../../http/schemas.ts';
+import { pageQuerySchema } from '../../http/pagination.ts';
+import { defineNullable, defineTextSchema, idSchema, timestampSchema } from '../../http/schemas.ts';
+import { roleSchema, userSummarySchema } from '../users/schemas.ts';
+import { LOOKUP_REASONS } from './tables.ts';
 
 const minuteOfDaySchema = z.number().int().min(0).max(1439);
 
@@ -39,3 +42,65 @@ export const zoneSchema = z
   })
   .openapi('Zone');
 export type Zone = z.output<typeof zoneSchema>;
+
+export const studentSearchQuerySchema = pageQuerySchema.extend({ search: defineTextSchema(80, 0).optional() });
+export type StudentSearchQuery = z.output<typeof studentSearchQuerySchema>;
+
+const lookupReasonSchema = z.enum(LOOKUP_REASONS).openapi('LookupReason');
+export type LookupReason = z.output<typeof lookupReasonSchema>;
+
+export const lookupRequestSchema = z
+  .union([
+    z.strictObject({ userId: idSchema, reason: lookupReasonSchema }),
+    z.strictObject({ alertId: idSchema }),
+  ])
+  .openapi('LookupRequest');
+export type LookupRequest = z.output<typeof lookupRequestSchema>;
+
+const zoneDetectionSchema = z
+  .object({ zoneName: z.string(), building: z.string(), terminalName: z.string(), at: timestampSchema })
+  .openapi('ZoneDetection');
+export type ZoneDetection = z.output<typeof zoneDetectionSchema>;
+
+const alertLocationSchema = z
+  .object({
+    source: z.enum(['user', 'frozenCard']).describe('A frozen card says nothing about where its holder is.'),
+    zoneName: z.string().nullable(),
+    coordinates: z.object({ latitude: z.number(), longitude: z.number() }).nullable(),
+    at: timestampSchema,
+  })
+  .openapi('AlertLocation');
+export type AlertLocation = z.output<typeof alertLocationSchema>;
+
+export const lookupResultSchema = z
+  .object({
+    user: userSummarySchema,
+    reason: lookupReasonSchema,
+    at: timestampSchema,
+    lastDetection: defineNullable(zoneDetectionSchema).describe('Null without a detection in `retentionDays`.'),
+    isStale: z.boolean().describe('The last detection is more than 2 hours old.'),
+    leaveEndsAt: timestampSchema.nullable().describe('Set while the user is on approved leave.'),
+    alertLocation: defineNullable(alertLocationSchema),
+    retentionDays: z.number().int(),
+  })
+  .openapi('LookupResult');
+export type LookupResult = z.output<typeof lookupResultSchema>;
+
+export const ownLocationSchema = z
+  .object({
+    detections: z.array(zoneDetectionSchema).describe('Newest first. Consecutive ones in a zone appear once.'),
+    retentionDays: z.number().int(),
+  })
+  .openapi('OwnLocation');
+export type OwnLocation = z.output<typeof ownLocationSchema>;
+
+export const locateLookupSchema = z
+  .object({
+    id: idSchema,
+    viewerName: z.string(),
+    viewerRole: roleSchema,
+    reason: lookupReasonSchema,
+    at: timestampSchema,
+  })
+  .openapi('LocateLookup');
+export type LocateLookup = z.output<typeof locateLookupSchema>;

@@ -42,6 +42,7 @@ export const locationEvents = pgTable(
     index().on(table.schoolId, table.at),
   ],
 );
+export type LocationEvent = typeof locationEvents.$inferSelect;
 
 export const locateLookups = pgTable(
   'locate_lookups',

@@ -10,7 +10,8 @@ import {
   idSchema,
   timestampSchema,
 } from '../../http/schemas.ts';
-import { chargeCard } from '../card/charge.ts';
+import { chargeCard, FrozenCardError } from '../card/charge.ts';
+import { reportFrozenCardUse } from '../card/frozen-use.ts';
 import { amountCentsSchema, cardNoSchema } from '../card/schemas.ts';
 import { recordDetection } from '../locate/detections.ts';
 
@@ -42,11 +43,16 @@ function assertCanCharge({ terminal }: TerminalContext, request: SpendRequest): 
 
 async function recordSpend(outerContext: TerminalContext, request: SpendRequest): Promise<SpendReceipt> {
   assertCanCharge(outerContext, request);
-  return executeIdempotently(outerContext, request, spendReceiptSchema, async context => {
+  try {
+  return await executeIdempotently(outerContext, request, spendReceiptSchema, async context => {
     const { id, userId, balanceAfterCents, at } = await chargeCard(context, request, request.amountCents);
     await recordDetection(context, { userId, terminal: context.terminal, at });
     return { transactionId: id, amountCents: request.amountCents, balanceCents: balanceAfterCents, at };
   });
+} catch (error) {
+if (error instanceof FrozenCardError) await reportFrozenCardUse(outerContext, error.userId);
+throw error;
+}
 }
 
 export const spendRoutes = [

@@ -1,0 +1,71 @@
+import { and, asc, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { UserContext } from '../../context.ts';
+import {
+  buildPage,
+  buildTextCursorCondition,
+  buildTimeCursorCondition,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import { buildSharedClassCondition } from '../classes/queries.ts';
+import { buildUserSearchCondition, userSummaryColumns } from '../users/queries.ts';
+import type { UserSummary } from '../users/schemas.ts';
+import { users } from '../users/tables.ts';
+import type { LocateLookup, LookupReason, StudentSearchQuery } from './schemas.ts';
+import { locateLookups } from './tables.ts';
+
+/** For a query on `users` without an alias: true when the caller may look up that user's location. */
+export function buildLocatableCondition({ actor }: UserContext): SQL<boolean> {
+  if (actor.role === 'admin') return sql`true`;
+  if (actor.role !== 'teacher') return sql`false`;
+  return sql`(users.role = 'student' and ${buildSharedClassCondition(sql`users.id`, actor.id)})`;
+}
+
+export async function searchStudents(
+  context: UserContext,
+  { search, cursor, limit }: StudentSearchQuery,
+): Promise<Page<UserSummary>> {
+  const rows = await context.db
+    .select(userSummaryColumns)
+    .from(users)
+    .where(
+      and(
+        eq(users.schoolId, context.school.id),
+        eq(users.role, 'student'),
+        eq(users.status, 'active'),
+        buildLocatableCondition(context),
+        buildUserSearchCondition(search),
+        buildTextCursorCondition(cursor, users.name, users.id),
+      ),
+    )
+    .orderBy(asc(users.name), asc(users.id))
+    .limit(limit + 1);
+  return buildPage(rows, limit, student => [student.name, student.id]);
+}
+
+/** Lists other users' lookups of the caller, newest first. */
+export async function listLocateLookups(
+  context: UserContext,
+  { cursor, limit }: PageQuery,
+): Promise<Page<LocateLookup>> {
+  const rows = await context.db
+    .select({
+      id: locateLookups.id,
+      viewerName: users.name,
+      viewerRole: users.role,
+      reason: sql<LookupReason>`${locateLookups.reason}`,
+      at: locateLookups.at,
+    })
+    .from(locateLookups)
+    .innerJoin(users, eq(users.id, locateLookups.viewerId))
+    .where(
+      and(
+        eq(locateLookups.targetUserId, context.actor.id),
+        isNotNull(locateLookups.reason),
+        buildTimeCursorCondition(cursor, locateLookups.at, locateLookups.id, 'desc'),
+      ),
+    )
+    .orderBy(desc(locateLookups.at), desc(locateLookups.id))
+    .limit(limit + 1);
+  return buildPage(rows, limit, lookup => [lookup.at, lookup.id]);
+}
