@@ -20,7 +20,13 @@ async function seedDetections({ context, accounts, students, terminals }: DemoSc
   const route = TERMINAL_NAMES.flatMap(name => terminals.filter(terminal => terminal.name === name));
   const buildEvent = (userId: string, routeIndex: number, minutesAgo: number) => {
     const { id: terminalId, zoneId } = getItem(route, routeIndex);
-    return { schoolId: context.school.id, userId, terminalId, zoneId, at: subMinutes(context.now, minutesAgo) };
+    return {
+      schoolId: context.school.id,
+      userId,
+      terminalId,
+      zoneId,
+      at: subMinutes(context.now, minutesAgo),
+    };
   };
 
   const events = students.flatMap((student, studentIndex) => {

@@ -25,7 +25,8 @@ export async function createCardFixture({ balanceCents = 10_000, ...schoolOption
     till,
     chargeAt,
     topUp,
-    chargeCard: (amountCents, overrides = {}) => chargeAt(till, { cardNo: 'C-1001', amountCents, ...overrides }),
+    chargeCard: (amountCents, overrides = {}) =>
+      chargeAt(till, { cardNo: 'C-1001', amountCents, ...overrides }),
     refundSpend: (transactionId, amountCents) =>
       postOnce(admin, `/card/transactions/${transactionId}/refunds`, { amountCents, note: 'Wrong item' }),
     reverseTopUp: transactionId =>

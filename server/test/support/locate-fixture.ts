@@ -13,10 +13,15 @@ export async function createLocateFixture(libraryOverrides = {}) {
   ]);
   const schoolClass = await school.createClass([student, teacher]);
   await school.insert(cards, { userId: student.id, cardNo: 'C-1001' });
-  const libraryReader = await school.createTerminal({ type: 'reader', name: 'East reader', zoneId: library.id });
+  const libraryReader = await school.createTerminal({
+    type: 'reader',
+    name: 'East reader',
+    zoneId: library.id,
+  });
   const gateReader = await school.createTerminal({ type: 'reader', zoneId: gate.id });
 
-  const reportBatch = (reader, detections) => reader.post(`/terminals/${reader.id}/detections`, { detections });
+  const reportBatch = (reader, detections) =>
+    reader.post(`/terminals/${reader.id}/detections`, { detections });
   return {
     school,
     student,

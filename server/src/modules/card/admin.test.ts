@@ -69,11 +69,14 @@ test("keeps a disabled user's card frozen when its number is replaced", async ()
   expect((await admin.put(`/cards/${user.id}/number`, { cardNo: 'C-2002' })).body.status).toBe('frozen');
 });
 
-test.each(['student', 'admin'])("refuses the student's current number as a new number for the %s", async role => {
-  const fixture = await createCardFixture();
-  const response = await fixture.admin.put(`/cards/${fixture[role].id}/number`, { cardNo: 'C-1001' });
-  expect(response.body.code).toBe('CARD_NUMBER_IN_USE');
-});
+test.each(['student', 'admin'])(
+  "refuses the student's current number as a new number for the %s",
+  async role => {
+    const fixture = await createCardFixture();
+    const response = await fixture.admin.put(`/cards/${fixture[role].id}/number`, { cardNo: 'C-1001' });
+    expect(response.body.code).toBe('CARD_NUMBER_IN_USE');
+  },
+);
 
 test('assigns numbers in bulk only to users without one', async () => {
   const { school, student, admin } = await createCardFixture();

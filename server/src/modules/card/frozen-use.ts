@@ -24,7 +24,8 @@ export function reportFrozenCardUse(outerContext: TerminalContext, userId: strin
       zoneId: context.terminal.zoneId,
     });
 
-    if (frozenUseReportedAt && frozenUseReportedAt > subSeconds(context.now, NOTIFICATION_INTERVAL_SECONDS)) return;
+    if (frozenUseReportedAt && frozenUseReportedAt > subSeconds(context.now, NOTIFICATION_INTERVAL_SECONDS))
+      return;
     await context.db.update(cards).set({ frozenUseReportedAt: context.now }).where(eq(cards.userId, userId));
     await notifyUsers(context, [userId], { kind: 'cardUseBlocked', urgent: true });
   });

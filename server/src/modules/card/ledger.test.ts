@@ -11,7 +11,11 @@ const listLedger = user => db.select().from(cardTransactions).where(eq(cardTrans
 
 test('gives a user without a card row an active card with a balance of 0', async () => {
   const teacher = await (await createTestSchool()).createUser('teacher');
-  expect((await teacher.get('/card')).body).toMatchObject({ status: 'active', balanceCents: 0, cardNoSuffix: null });
+  expect((await teacher.get('/card')).body).toMatchObject({
+    status: 'active',
+    balanceCents: 0,
+    cardNoSuffix: null,
+  });
 });
 
 test("totals a month's spend in the school's timezone", async () => {
@@ -32,8 +36,12 @@ test("lists a month's transactions in the school's timezone", async () => {
   const { school, student, chargeCard } = await createCardFixture({ time: '2027-02-28T15:59:59.999Z' });
   school.setTime('2027-02-28T16:00Z');
   await chargeCard(500);
-  expect((await student.get('/card/transactions?month=2027-02')).body.items).toMatchObject([{ kind: 'topUp' }]);
-  expect((await student.get('/card/transactions?month=2027-03')).body.items).toMatchObject([{ kind: 'spend' }]);
+  expect((await student.get('/card/transactions?month=2027-02')).body.items).toMatchObject([
+    { kind: 'topUp' },
+  ]);
+  expect((await student.get('/card/transactions?month=2027-03')).body.items).toMatchObject([
+    { kind: 'spend' },
+  ]);
 });
 
 test('lists every month since the first transaction', async () => {
@@ -78,36 +86,44 @@ test('rejects an update or a deletion of a transaction', async () => {
   const { student } = await createCardFixture();
   const condition = eq(cardTransactions.userId, student.id);
   const expectedError = { cause: { message: expect.stringContaining('append-only') } };
-  await expect(db.update(cardTransactions).set({ amountCents: 1 }).where(condition)).rejects.toMatchObject(expectedError);
+  await expect(db.update(cardTransactions).set({ amountCents: 1 }).where(condition)).rejects.toMatchObject(
+    expectedError,
+  );
   await expect(db.delete(cardTransactions).where(condition)).rejects.toMatchObject(expectedError);
 });
 
-test('keeps the balance equal to the sum of the ledger over random operations', { timeout: 120_000 }, async () => {
-  const operationArbitrary = fc.record({
-    name: fc.constantFrom('spend', 'topUp', 'refund', 'reverse', 'freeze', 'unfreeze'),
-    amountCents: fc.integer({ min: 1, max: 3000 }),
-    targetIndex: fc.nat(),
-  });
-  const batchesArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 1, maxLength: 4 }), { minLength: 4 });
+test(
+  'keeps the balance equal to the sum of the ledger over random operations',
+  { timeout: 120_000 },
+  async () => {
+    const operationArbitrary = fc.record({
+      name: fc.constantFrom('spend', 'topUp', 'refund', 'reverse', 'freeze', 'unfreeze'),
+      amountCents: fc.integer({ min: 1, max: 3000 }),
+      targetIndex: fc.nat(),
+    });
+    const batchesArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 1, maxLength: 4 }), {
+      minLength: 4,
+    });
 
-  const property = fc.asyncProperty(batchesArbitrary, async batches => {
-    const { student, chargeCard, topUp, refundSpend, reverseTopUp, getBalance } = await createCardFixture();
-    for (const batch of batches) {
-      const ledger = await listLedger(student);
-      const getTargetId = ({ targetIndex }) => ledger[targetIndex % ledger.length].id;
-      const operations = {
-        spend: operation => chargeCard(operation.amountCents),
-        topUp: operation => topUp(operation.amountCents),
-        refund: operation => refundSpend(getTargetId(operation), operation.amountCents),
-        reverse: operation => reverseTopUp(getTargetId(operation)),
-        freeze: () => student.post('/card/freeze'),
-        unfreeze: () => student.post('/card/unfreeze', { password: TEST_PASSWORD }),
-      };
-      const responses = await Promise.all(batch.map(operation => operations[operation.name](operation)));
-      expect(responses.filter(response => response.status >= 500)).toEqual([]);
-    }
-    const ledgerSum = (await listLedger(student)).reduce((sum, row) => sum + row.amountCents, 0);
-    expect(await getBalance()).toBe(ledgerSum);
-  });
-  await fc.assert(property, { seed: 20270301, numRuns: 12 });
-});
+    const property = fc.asyncProperty(batchesArbitrary, async batches => {
+      const { student, chargeCard, topUp, refundSpend, reverseTopUp, getBalance } = await createCardFixture();
+      for (const batch of batches) {
+        const ledger = await listLedger(student);
+        const getTargetId = ({ targetIndex }) => ledger[targetIndex % ledger.length].id;
+        const operations = {
+          spend: operation => chargeCard(operation.amountCents),
+          topUp: operation => topUp(operation.amountCents),
+          refund: operation => refundSpend(getTargetId(operation), operation.amountCents),
+          reverse: operation => reverseTopUp(getTargetId(operation)),
+          freeze: () => student.post('/card/freeze'),
+          unfreeze: () => student.post('/card/unfreeze', { password: TEST_PASSWORD }),
+        };
+        const responses = await Promise.all(batch.map(operation => operations[operation.name](operation)));
+        expect(responses.filter(response => response.status >= 500)).toEqual([]);
+      }
+      const ledgerSum = (await listLedger(student)).reduce((sum, row) => sum + row.amountCents, 0);
+      expect(await getBalance()).toBe(ledgerSum);
+    });
+    await fc.assert(property, { seed: 20270301, numRuns: 12 });
+  },
+);

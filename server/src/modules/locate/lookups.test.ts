@@ -99,11 +99,14 @@ test('requires a reason', async () => {
   expect((await teacher.post('/locate/lookups', { userId: student.id })).status).toBe(422);
 });
 
-test.each(['student', 'teacher', 'dormManager'])('refuses a %s outside the class and logs nothing', async role => {
-  const { school, student, lookUpStudent } = await createLocateFixture();
-  expect((await lookUpStudent(await school.createUser(role))).status).toBe(403);
-  expect(await listLookups(student)).toEqual([]);
-});
+test.each(['student', 'teacher', 'dormManager'])(
+  'refuses a %s outside the class and logs nothing',
+  async role => {
+    const { school, student, lookUpStudent } = await createLocateFixture();
+    expect((await lookUpStudent(await school.createUser(role))).status).toBe(403);
+    expect(await listLookups(student)).toEqual([]);
+  },
+);
 
 test.each(['student', 'dormManager'])('refuses a search by a %s', async role => {
   const user = await (await createTestSchool()).createUser(role);
@@ -114,7 +117,9 @@ test('refuses a teacher who looks up a teacher of the same class', async () => {
   const { school, teacher } = await createLocateFixture();
   const colleague = await school.createUser('teacher');
   await school.createClass([teacher, colleague]);
-  expect((await teacher.post('/locate/lookups', { userId: colleague.id, reason: 'emergency' })).status).toBe(403);
+  expect((await teacher.post('/locate/lookups', { userId: colleague.id, reason: 'emergency' })).status).toBe(
+    403,
+  );
 });
 
 test('refuses the former teacher as soon as the student moves class', async () => {

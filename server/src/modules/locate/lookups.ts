@@ -40,7 +40,12 @@ async function revealDetections(
     at: context.now,
   });
   return context.db
-    .select({ zoneName: zones.name, building: zones.building, terminalName: terminals.name, at: locationEvents.at })
+    .select({
+      zoneName: zones.name,
+      building: zones.building,
+      terminalName: terminals.name,
+      at: locationEvents.at,
+    })
     .from(locationEvents)
     .innerJoin(zones, eq(zones.id, locationEvents.zoneId))
     .innerJoin(terminals, eq(terminals.id, locationEvents.terminalId))

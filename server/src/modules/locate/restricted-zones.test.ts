@@ -49,15 +49,18 @@ test.each([
   [22, 6, '06:00', 0],
   [9, 11, '08:59', 0],
   [9, 11, '09:00', 1],
-])('with a restriction from %i:00 to %i:00, a read at %s opens %i alerts', async (start, end, time, alertCount) => {
-  const { school, libraryReader, reportReads } = await createLocateFixture({
-    restricted: true,
-    restrictedStartMinute: start * 60,
-    restrictedEndMinute: end * 60,
-  });
-  await reportReads(libraryReader, time);
-  expect(await listAlerts(school)).toHaveLength(alertCount);
-});
+])(
+  'with a restriction from %i:00 to %i:00, a read at %s opens %i alerts',
+  async (start, end, time, alertCount) => {
+    const { school, libraryReader, reportReads } = await createLocateFixture({
+      restricted: true,
+      restrictedStartMinute: start * 60,
+      restrictedEndMinute: end * 60,
+    });
+    await reportReads(libraryReader, time);
+    expect(await listAlerts(school)).toHaveLength(alertCount);
+  },
+);
 
 test('opens no alert for staff', async () => {
   const { school, teacher, libraryReader, reportBatch } = await createLocateFixture({ restricted: true });
@@ -67,10 +70,14 @@ test('opens no alert for staff', async () => {
 });
 
 test('names the zone only in a lookup, not in the alert or its notification', async () => {
-  const { school, teacher, library, libraryReader, reportReads } = await createLocateFixture({ restricted: true });
+  const { school, teacher, library, libraryReader, reportReads } = await createLocateFixture({
+    restricted: true,
+  });
   await reportReads(libraryReader, '11:00');
   const [notification] = await school.listNotifications(teacher);
   const alert = (await teacher.get(`/alerts/${notification.subjectId}`)).body;
   expect(JSON.stringify([alert, notification])).not.toMatch(new RegExp(`Library|${library.id}`));
-  expect((await teacher.post('/locate/lookups', { alertId: alert.id })).body.alertLocation.zoneName).toBe('Library');
+  expect((await teacher.post('/locate/lookups', { alertId: alert.id })).body.alertLocation.zoneName).toBe(
+    'Library',
+  );
 });

@@ -32,7 +32,11 @@ async function findVisitId(context: SchoolContext, event: LocationEvent): Promis
         eq(locationEvents.userId, userId),
         eq(locationEvents.zoneId, zoneId),
         isNotNull(locationEvents.restrictedVisitId),
-        between(locationEvents.at, subMinutes(at, VISIT_TIMEOUT_MINUTES), addMinutes(at, VISIT_TIMEOUT_MINUTES)),
+        between(
+          locationEvents.at,
+          subMinutes(at, VISIT_TIMEOUT_MINUTES),
+          addMinutes(at, VISIT_TIMEOUT_MINUTES),
+        ),
         sql`not exists (
           select from location_events other where other.user_id = ${userId} and other.zone_id <> ${zoneId}
             and other.at > least(${locationEvents.at}, ${at}) and other.at < greatest(${locationEvents.at}, ${at}))`,
@@ -42,7 +46,10 @@ async function findVisitId(context: SchoolContext, event: LocationEvent): Promis
   return neighbour?.visitId ?? undefined;
 }
 
-async function openVisitAlert(context: SchoolContext, { userId, zoneId, at }: LocationEvent): Promise<string> {
+async function openVisitAlert(
+  context: SchoolContext,
+  { userId, zoneId, at }: LocationEvent,
+): Promise<string> {
   const visitId = randomUUID();
   await openAlert(context, {
     kind: 'restrictedZone',
@@ -55,7 +62,10 @@ async function openVisitAlert(context: SchoolContext, { userId, zoneId, at }: Lo
   return visitId;
 }
 
-async function filterStudentEvents(context: SchoolContext, events: LocationEvent[]): Promise<LocationEvent[]> {
+async function filterStudentEvents(
+  context: SchoolContext,
+  events: LocationEvent[],
+): Promise<LocationEvent[]> {
   const userIds = events.map(event => event.userId);
   const students = await context.db
     .select({ id: users.id })

@@ -43,7 +43,9 @@ export const zoneSchema = z
   .openapi('Zone');
 export type Zone = z.output<typeof zoneSchema>;
 
-export const studentSearchQuerySchema = pageQuerySchema.extend({ search: defineTextSchema(80, 0).optional() });
+export const studentSearchQuerySchema = pageQuerySchema.extend({
+  search: defineTextSchema(80, 0).optional(),
+});
 export type StudentSearchQuery = z.output<typeof studentSearchQuerySchema>;
 
 const lookupReasonSchema = z.enum(LOOKUP_REASONS).openapi('LookupReason');
@@ -77,7 +79,9 @@ export const lookupResultSchema = z
     user: userSummarySchema,
     reason: lookupReasonSchema,
     at: timestampSchema,
-    lastDetection: defineNullable(zoneDetectionSchema).describe('Null without a detection in `retentionDays`.'),
+    lastDetection: defineNullable(zoneDetectionSchema).describe(
+      'Null without a detection in `retentionDays`.',
+    ),
     isStale: z.boolean().describe('The last detection is more than 2 hours old.'),
     leaveEndsAt: timestampSchema.nullable().describe('Set while the user is on approved leave.'),
     alertLocation: defineNullable(alertLocationSchema),
@@ -88,7 +92,9 @@ export type LookupResult = z.output<typeof lookupResultSchema>;
 
 export const ownLocationSchema = z
   .object({
-    detections: z.array(zoneDetectionSchema).describe('Newest first. Consecutive ones in a zone appear once.'),
+    detections: z
+      .array(zoneDetectionSchema)
+      .describe('Newest first. Consecutive ones in a zone appear once.'),
     retentionDays: z.number().int(),
   })
   .openapi('OwnLocation');

@@ -24,7 +24,9 @@ test.each([{ kind: 'always' }, { kind: 'daily', startMinute: 1320, endMinute: 0 
   'stores the restriction %j',
   async restriction => {
     const { admin, zone } = await createFixture();
-    expect((await admin.put(`/zones/${zone.id}`, { ...ROOF, restriction })).body.restriction).toEqual(restriction);
+    expect((await admin.put(`/zones/${zone.id}`, { ...ROOF, restriction })).body.restriction).toEqual(
+      restriction,
+    );
   },
 );
 

@@ -30,7 +30,10 @@ test('validates each detection alone', async () => {
 
 test('allows 60 s of clock skew', async () => {
   const { libraryReader, reportReads } = await createLocateFixture();
-  expect((await reportReads(libraryReader, '12:01:00', '12:01:01')).body.outcomes).toEqual(['accepted', 'invalid']);
+  expect((await reportReads(libraryReader, '12:01:00', '12:01:01')).body.outcomes).toEqual([
+    'accepted',
+    'invalid',
+  ]);
 });
 
 test('stores a repeated detection once', async () => {
@@ -52,7 +55,10 @@ test('ignores a read of a frozen card that arrives after the card is unfrozen', 
   await student.post('/card/freeze');
   school.setTime('2027-03-01T13:00+08:00');
   await student.post('/card/unfreeze', { password: TEST_PASSWORD });
-  expect((await reportReads(libraryReader, '12:30', '13:00')).body.outcomes).toEqual(['frozenCard', 'accepted']);
+  expect((await reportReads(libraryReader, '12:30', '13:00')).body.outcomes).toEqual([
+    'frozenCard',
+    'accepted',
+  ]);
 });
 
 test('accepts an empty batch', async () => {

@@ -44,15 +44,15 @@ function assertCanCharge({ terminal }: TerminalContext, request: SpendRequest): 
 async function recordSpend(outerContext: TerminalContext, request: SpendRequest): Promise<SpendReceipt> {
   assertCanCharge(outerContext, request);
   try {
-  return await executeIdempotently(outerContext, request, spendReceiptSchema, async context => {
-    const { id, userId, balanceAfterCents, at } = await chargeCard(context, request, request.amountCents);
-    await recordDetection(context, { userId, terminal: context.terminal, at });
-    return { transactionId: id, amountCents: request.amountCents, balanceCents: balanceAfterCents, at };
-  });
-} catch (error) {
-if (error instanceof FrozenCardError) await reportFrozenCardUse(outerContext, error.userId);
-throw error;
-}
+    return await executeIdempotently(outerContext, request, spendReceiptSchema, async context => {
+      const { id, userId, balanceAfterCents, at } = await chargeCard(context, request, request.amountCents);
+      await recordDetection(context, { userId, terminal: context.terminal, at });
+      return { transactionId: id, amountCents: request.amountCents, balanceCents: balanceAfterCents, at };
+    });
+  } catch (error) {
+    if (error instanceof FrozenCardError) await reportFrozenCardUse(outerContext, error.userId);
+    throw error;
+  }
 }
 
 export const spendRoutes = [

@@ -8,7 +8,12 @@ test("records a spend under the terminal's merchant name", async () => {
   const { student, chargeCard } = await createCardFixture();
   await chargeCard(1450);
   expect((await student.get('/card/transactions')).body.items).toContainEqual(
-    expect.objectContaining({ kind: 'spend', merchant: 'North Canteen', amountCents: -1450, balanceAfterCents: 8550 }),
+    expect.objectContaining({
+      kind: 'spend',
+      merchant: 'North Canteen',
+      amountCents: -1450,
+      balanceAfterCents: 8550,
+    }),
   );
 });
 
@@ -31,7 +36,10 @@ test('returns the first result for a key repeated after a freeze', async () => {
   const { student, chargeCard } = await createCardFixture();
   const firstResponse = await chargeCard(500, { idempotencyKey: 'K1' });
   await student.post('/card/freeze');
-  expect(await chargeCard(500, { idempotencyKey: 'K1' })).toMatchObject({ status: 201, body: firstResponse.body });
+  expect(await chargeCard(500, { idempotencyKey: 'K1' })).toMatchObject({
+    status: 201,
+    body: firstResponse.body,
+  });
 });
 
 test("treats another terminal's use of the same key as a new spend", async () => {
@@ -63,7 +71,9 @@ test('commits no spend after a concurrent freeze has returned', async () => {
 
 test("refuses a user's token", async () => {
   const { student, till, chargeAt } = await createCardFixture();
-  expect((await chargeAt({ ...student, id: till.id }, { cardNo: 'C-1001', amountCents: 1 })).status).toBe(401);
+  expect((await chargeAt({ ...student, id: till.id }, { cardNo: 'C-1001', amountCents: 1 })).status).toBe(
+    401,
+  );
 });
 
 test.each([
@@ -78,7 +88,9 @@ test.each([
 test("does not find another school's card number", async () => {
   const { chargeAt } = await createCardFixture();
   const otherTill = await (await createTestSchool()).createTerminal({ type: 'posMachine' });
-  expect((await chargeAt(otherTill, { cardNo: 'C-1001', amountCents: 100 })).body.code).toBe('CARD_NOT_FOUND');
+  expect((await chargeAt(otherTill, { cardNo: 'C-1001', amountCents: 100 })).body.code).toBe(
+    'CARD_NOT_FOUND',
+  );
 });
 
 test('matches a card number in either case', async () => {
