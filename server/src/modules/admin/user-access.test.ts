@@ -14,6 +14,7 @@ async function createFixture() {
   const lockStudent = () => Promise.all(Array.from({ length: 5 }, () => signIn('wrong')));
   async function createBooking() {
     const { id: roomId } = await school.createRoom();
+    await school.createTerminal({ roomId });
     const request = { roomId, date: '2027-03-01', startSlot: 22, endSlot: 23, idempotencyKey: 'key' };
     return (await student.post('/bookings', request)).body;
   }
