@@ -32,15 +32,18 @@ function listAbsentStudents(
     .orderBy(sql`length(${dormChecks.roomName})`, dormChecks.roomName, dormChecks.bed);
 }
 
-/** Alerts the building's managers, or the administrators when it has none, unless nobody is absent. */
+/**
+ * Alerts the building's managers, or the administrators when it has none, unless nobody is absent.
+ * Returns the ids of the absent students.
+ */
 export async function openAbsenceAlert(
   context: SchoolContext,
   night: DormNightRow,
   buildingName: string,
-): Promise<void> {
+): Promise<string[]> {
   const { buildingId, date } = night;
   const students = await listAbsentStudents(context, night);
-  if (students.length === 0) return;
+  if (students.length === 0) return [];
 
   const { opensAt, closesAt } = getNight(date, context.school.timezone);
   const outages = await listOutages(context, { dormBuildingId: buildingId }, { from: opensAt, to: closesAt });
@@ -57,6 +60,7 @@ export async function openAbsenceAlert(
       outages: outages.map(({ terminalName, startedAt, endedAt }) => ({ terminalName, startedAt, endedAt })),
     },
   });
+  return students.map(student => student.id);
 }
 
 /** Updates a closed night's alert after a correction, and resolves it once nobody is absent. */

@@ -11,29 +11,22 @@ import { ALL_ROLES, users } from '../users/tables.ts';
 import { openAbsenceAlert } from './absence-alert.ts';
 import { selectUnrecordedResidents } from './roster-source.ts';
 import { getCatchUpStartDate, getNight, MAX_CATCH_UP_NIGHTS } from './rules.ts';
-import { dormBuildings, dormChecks, dormNights } from './tables.ts';
+import { dormBuildings, dormNights } from './tables.ts';
 
 /** Each teacher gets one notification with the number of their students who are absent. */
-async function notifyClassTeachers(
-  context: SchoolContext,
-  buildingIds: string[],
-  date: string,
-): Promise<void> {
-  const teacherMembers = alias(classMembers, 'teacher_members');
+async function notifyClassTeachers(context: SchoolContext, absentIds: string[], date: string): Promise<void> {
+  const studentMembers = alias(classMembers, 'student_members');
   const teachers = await context.db
-    .select({ id: users.id, absentCount: countDistinct(dormChecks.userId) })
-    .from(dormChecks)
-    .innerJoin(classMembers, eq(classMembers.userId, dormChecks.userId))
-    .innerJoin(teacherMembers, eq(teacherMembers.classId, classMembers.classId))
-    .innerJoin(users, eq(users.id, teacherMembers.userId))
+    .select({ id: users.id, absentCount: countDistinct(studentMembers.userId) })
+    .from(users)
+    .innerJoin(classMembers, eq(classMembers.userId, users.id))
+    .innerJoin(studentMembers, eq(studentMembers.classId, classMembers.classId))
     .where(
       and(
-        matchAnyId(dormChecks.buildingId, buildingIds),
-        eq(dormChecks.date, date),
-        eq(dormChecks.status, 'absent'),
         eq(users.schoolId, context.school.id),
         eq(users.role, 'teacher'),
         eq(users.status, 'active'),
+        matchAnyId(studentMembers.userId, absentIds),
       ),
     )
     .groupBy(users.id);
@@ -68,11 +61,12 @@ async function closeNight(context: SchoolContext, date: string): Promise<void> {
     select ${school.id}, user_id, ${date}, building_id, room_name, bed, night_status from ${residents} resident
     on conflict do nothing`);
 
+  const absentIds: string[] = [];
   for (const building of buildings) {
     const closedNight = nights.find(({ buildingId }) => buildingId === building.id);
-    if (closedNight) await openAbsenceAlert(context, closedNight, building.name);
+    if (closedNight) absentIds.push(...(await openAbsenceAlert(context, closedNight, building.name)));
   }
-  await notifyClassTeachers(context, buildingIds, date);
+  await notifyClassTeachers(context, absentIds, date);
   publishChange(context, 'dorm', { roles: ALL_ROLES });
 }
 
