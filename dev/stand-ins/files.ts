@@ -28,10 +28,10 @@ export const fileTransfer: FileTransfer = {
     });
   },
 
-  async download({ url, headers, fileName, signal }) {
+  async download({ url, method, headers, fileName, signal }) {
     if (isPreviewOffline()) return NETWORK_FAILURE;
     try {
-      const response = await fetch(url, { headers, signal });
+      const response = await fetch(url, { method, headers, signal });
       if (!response.ok)
         return { status: 'responded', httpStatus: response.status, body: await response.text() };
       const blob = await response.blob();

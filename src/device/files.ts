@@ -30,6 +30,8 @@ export interface UploadRequest {
 
 export interface DownloadRequest {
   url: string;
+  /** GET by default. A POST request has no body. */
+  method?: 'GET' | 'POST';
   headers: Record<string, string>;
   /** The name under which the user sees the file. */
   fileName: string;
@@ -51,7 +53,7 @@ export type DownloadResult = { status: 'downloaded'; file: LocalFile } | HttpRes
 export interface FileTransfer {
   /** Sends the file as the raw body of a POST request. */
   upload(request: UploadRequest): Promise<UploadResult>;
-  /** Saves the response to a GET request in the app's cache. Pass the file to `FileViewer` or `Image`. */
+  /** Saves the response body in the app's cache. Pass the file to `FileViewer` or `Image`. */
   download(request: DownloadRequest): Promise<DownloadResult>;
   /** Deletes every downloaded file. Never rejects. */
   clearDownloads(): Promise<void>;

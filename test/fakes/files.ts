@@ -31,8 +31,8 @@ export function createFakeFileTransfer(fetch) {
       const request = new Request(url, { method: 'POST', headers, body: JSON.stringify(file) });
       return fetch(request).then(readResponse, createFailure);
     }),
-    download: jest.fn(({ url, headers, fileName }) =>
-      fetch(new Request(url, { headers })).then(response => {
+    download: jest.fn(({ url, method, headers, fileName }) =>
+      fetch(new Request(url, { method, headers })).then(response => {
         if (!response.ok) return readResponse(response);
         const mimeType = response.headers.get('Content-Type');
         const file = buildLocalFile({ uri: `file:///cache/${fileName}`, name: fileName, mimeType });

@@ -46,13 +46,13 @@ export const fileTransfer: FileTransfer = {
     }
   },
 
-  async download({ url, headers, fileName, signal }) {
+  async download({ url, method = 'GET', headers, fileName, signal }) {
     // One directory per download keeps the name that the viewer shows, without collisions.
     const directory = `${getDownloadDirectory()}/${uuid.v4()}`;
     const path = `${directory}/${sanitizeFileName(fileName)}`;
     try {
       await BlobUtil.fs.mkdir(directory);
-      const response = await waitForResponse(BlobUtil.config({ path }).fetch('GET', url, headers), signal);
+      const response = await waitForResponse(BlobUtil.config({ path }).fetch(method, url, headers), signal);
       const { status: httpStatus, headers: responseHeaders } = response.info();
       if (httpStatus < 200 || httpStatus >= 300) {
         const body = await BlobUtil.fs.readFile(path, 'utf8');
