@@ -29,6 +29,7 @@ module.exports = {
     '@typescript-eslint/no-explicit-any': 'error',
     'no-empty': 'error',
     'no-void': 'off',
+    'react/react-in-jsx-scope': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },
   overrides: [
@@ -61,6 +62,6 @@ module.exports = {
     { files: ['test/**'], env: { jest: true } },
     { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
     // Playwright fixtures receive a parameter named `use`.
-    { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+    { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   ],
 };

@@ -1,0 +1,3 @@
+export function TerminalPanel(_props: { apiUrl: string }): null {
+  return null;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDevice } from '../../device/DeviceContext';
+import { gradients, PaletteContext, signInPalette, spacing } from '../../theme';
+
+/** The violet frame of the signed-out screens. Common components inside it take the sign-in palette. */
+export function AuthLayout({ children }: { children: ReactNode }): ReactElement {
+  const { Gradient } = useDevice();
+  return (
+    <PaletteContext value={signInPalette}>
+      <StatusBar barStyle="light-content" />
+      <Gradient colors={gradients.signIn} direction="vertical" style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SafeAreaView style={styles.fill}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </Gradient>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+});

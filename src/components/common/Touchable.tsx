@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A button with press feedback. Every control is built on it. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && styles.pressed]} />;
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -1,0 +1,3 @@
+export function DormReminders(): null {
+  return null;
+}

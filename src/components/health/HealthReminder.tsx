@@ -1,0 +1,3 @@
+export function HealthReminder(): null {
+  return null;
+}

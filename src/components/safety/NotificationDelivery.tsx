@@ -1,0 +1,3 @@
+export function NotificationDelivery(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RollCallPrompt(): null {
+  return null;
+}

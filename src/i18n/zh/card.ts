@@ -1,0 +1,5 @@
+import type { card as english } from '../en/card';
+
+export const card: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { health as english } from '../en/health';
+
+export const health: typeof english = {
+  errors: {},
+};

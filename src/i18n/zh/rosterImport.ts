@@ -1,0 +1,5 @@
+import type { rosterImport as english } from '../en/rosterImport';
+
+export const rosterImport: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { safety as english } from '../en/safety';
+
+export const safety: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { terminals as english } from '../en/terminals';
+
+export const terminals: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,36 @@
+import type { Schema } from '../types/api';
+import { adminNotificationTargets } from './stacks/adminScreens';
+import { bookingNotificationTargets } from './stacks/bookingScreens';
+import { cardNotificationTargets } from './stacks/cardScreens';
+import { dormNotificationTargets } from './stacks/dormScreens';
+import { healthNotificationTargets } from './stacks/healthScreens';
+import { locateNotificationTargets } from './stacks/locateScreens';
+import { meNotificationTargets } from './stacks/meScreens';
+import { messageNotificationTargets } from './stacks/messageScreens';
+import { oaNotificationTargets } from './stacks/oaScreens';
+import { safetyNotificationTargets } from './stacks/safetyScreens';
+import { terminalNotificationTargets } from './stacks/terminalScreens';
+import type { NotificationTargets, ScreenTarget } from './types';
+
+const NOTIFICATION_TARGETS: NotificationTargets = {
+  ...bookingNotificationTargets,
+  ...terminalNotificationTargets,
+  ...safetyNotificationTargets,
+  ...healthNotificationTargets,
+  ...messageNotificationTargets,
+  ...oaNotificationTargets,
+  ...dormNotificationTargets,
+  ...cardNotificationTargets,
+  ...locateNotificationTargets,
+  ...meNotificationTargets,
+  ...adminNotificationTargets,
+};
+
+/** Returns the screen that a tap on the notification opens, if its kind has one. */
+export function getNotificationTarget({
+  kind,
+  subjectId,
+  params,
+}: Pick<Schema<'Notification'>, 'kind' | 'subjectId' | 'params'>): ScreenTarget | undefined {
+  return NOTIFICATION_TARGETS[kind]?.(subjectId ?? '', params);
+}

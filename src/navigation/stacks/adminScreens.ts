@@ -1,0 +1,5 @@
+import type { NotificationTargets } from '../types';
+
+export const adminScreens = {};
+
+export const adminNotificationTargets: NotificationTargets = {};

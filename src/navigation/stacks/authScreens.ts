@@ -1,0 +1,3 @@
+import { SignInScreen } from '../../screens/auth/SignInScreen';
+
+export const authScreens = { SignIn: SignInScreen };

@@ -1,0 +1,5 @@
+import type { NotificationTargets } from '../types';
+
+export const locateScreens = {};
+
+export const locateNotificationTargets: NotificationTargets = {};

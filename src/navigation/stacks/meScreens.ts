@@ -1,0 +1,5 @@
+import type { NotificationTargets } from '../types';
+
+export const meScreens = {};
+
+export const meNotificationTargets: NotificationTargets = {};

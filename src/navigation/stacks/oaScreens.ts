@@ -1,0 +1,5 @@
+import type { NotificationTargets } from '../types';
+
+export const oaScreens = {};
+
+export const oaNotificationTargets: NotificationTargets = {};

@@ -1,0 +1,15 @@
+import type { Schema } from '../types/api';
+
+type ParamList = ReactNavigation.RootParamList;
+
+/** A screen with its params. Open it with `navigation.dispatch(CommonActions.navigate(name, params))`. */
+export type ScreenTarget = {
+  [Name in keyof ParamList]: { name: Name; params?: ParamList[Name] };
+}[keyof ParamList];
+
+export type NotificationTargets = Partial<
+  Record<
+    Schema<'NotificationKind'>,
+    (subjectId: string, params: Schema<'Notification'>['params']) => ScreenTarget
+  >
+>;

@@ -1,0 +1,1 @@
+export function registerApprovalsRoutes(_server) {}

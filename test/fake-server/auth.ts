@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import type { Schema } from '../../src/types/api';
+import { FAKE_PASSWORD, Refusal } from './core';
+
+export function registerAuthRoutes(server) {
+  server.refreshTokens = new Map();
+  const getAccount = (user): Schema<'Account'> => ({ user, school: server.school });
+
+  server.createSession = (user): Schema<'SignInResult'> => {
+    const [accessToken, refreshToken] = [randomUUID(), randomUUID()];
+    server.accessTokens.set(accessToken, user);
+    server.refreshTokens.set(refreshToken, user);
+    return { accessToken, refreshToken, account: getAccount(user) };
+  };
+
+  const signIn = ({ body }) => {
+    const user = server.users.find(({ accountNo }) => accountNo === body.accountNo);
+    if (!user || body.password !== FAKE_PASSWORD) throw new Refusal(401, 'INVALID_CREDENTIALS');
+    return server.createSession(user);
+  };
+
+  const refreshSession = ({ body }): Schema<'TokenPair'> => {
+    const user = server.refreshTokens.get(body.refreshToken);
+    if (!user) throw new Refusal(401, 'UNAUTHENTICATED');
+    server.refreshTokens.delete(body.refreshToken);
+    const { accessToken, refreshToken } = server.createSession(user);
+    return { accessToken, refreshToken };
+  };
+
+  server.route('POST', '/auth/login', signIn, { isPublic: true });
+  server.route('POST', '/auth/refresh', refreshSession, { isPublic: true });
+  server.route('POST', '/auth/logout', ({ token }) => void server.accessTokens.delete(token));
+  server.route('GET', '/me', ({ user }) => getAccount(user));
+}

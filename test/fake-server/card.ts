@@ -1,0 +1,1 @@
+export function registerCardRoutes(_server) {}

@@ -1,0 +1,1 @@
+export function registerDormRoutes(_server) {}

@@ -1,0 +1,1 @@
+export function registerLocateRoutes(_server) {}

@@ -1,0 +1,1 @@
+export function registerMessagesRoutes(_server) {}

@@ -1,0 +1,17 @@
+import { configure } from '@testing-library/react-native';
+
+// Jest has no native view to report insets, so the library's documented mock supplies them.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The tests drive the whole app in real time, so timers and responses update it between assertions.
+// The sheet's warning is about a native view handle, which the test renderer does not have.
+const EXPECTED_MESSAGES = /not wrapped in act|scrollable node handle/;
+for (const level of ['error', 'warn']) {
+  const logMessage = console[level];
+  console[level] = (...parts) => EXPECTED_MESSAGES.test(String(parts[0])) || logMessage(...parts);
+}
