@@ -11,14 +11,14 @@ const PAY_CODE_PATTERN = /^campanile:pay:[\w-]{1,64}$/;
 const SERVICE_DATA_PATTERN = /^01([0-9a-f]{8})([0-9a-f]{16})$/;
 
 export function parseCheckInPayload(payload: string): CheckInCode | null {
-  const match = CHECK_IN_PATTERN.exec(payload);
-  return match && { terminalNumber: Number(match[1]), code: match[2] };
+  const [, number, code] = CHECK_IN_PATTERN.exec(payload) ?? [];
+  return number && code ? { terminalNumber: Number(number), code } : null;
 }
 
 export function parseServiceData(serviceData: Uint8Array): CheckInCode | null {
   const hexDigits = Array.from(serviceData, byte => byte.toString(16).padStart(2, '0')).join('');
-  const match = SERVICE_DATA_PATTERN.exec(hexDigits);
-  return match && { terminalNumber: parseInt(match[1], 16), code: match[2] };
+  const [, number, code] = SERVICE_DATA_PATTERN.exec(hexDigits) ?? [];
+  return number && code ? { terminalNumber: parseInt(number, 16), code } : null;
 }
 
 export function parsePairingPayload(payload: string): string | null {
