@@ -60,17 +60,26 @@ export async function postFile<Result>(
 ): Promise<Result> {
   const { apiUrl, fileTransfer } = runtime.device;
   const url = buildUrl(apiUrl, path, query);
-  const result = await transferAsUser(runtime, headers => fileTransfer.upload({ ...options, url, headers, file }));
+  const result = await transferAsUser(runtime, headers =>
+    fileTransfer.upload({ ...options, url, headers, file }),
+  );
   if (result.status === 'responded' && result.httpStatus < 300) return parseBody(result);
   throw createTransferError(result);
 }
 
 /** Stores a file for a notice or request, which then references the returned id. */
-export function uploadFile(runtime: Runtime, file: LocalFile, options?: UploadOptions): Promise<Schema<'FileSummary'>> {
+export function uploadFile(
+  runtime: Runtime,
+  file: LocalFile,
+  options?: UploadOptions,
+): Promise<Schema<'FileSummary'>> {
   return postFile(runtime, { path: '/files', query: { name: file.name } }, file, options);
 }
 
-export async function downloadFile(runtime: Runtime, { path, query, fileName }: RemoteFile): Promise<LocalFile> {
+export async function downloadFile(
+  runtime: Runtime,
+  { path, query, fileName }: RemoteFile,
+): Promise<LocalFile> {
   const { apiUrl, fileTransfer } = runtime.device;
   const url = buildUrl(apiUrl, path, query);
   const result = await transferAsUser(runtime, headers => fileTransfer.download({ url, headers, fileName }));
@@ -111,6 +120,7 @@ export function useFileAction(action: 'open' | 'share'): FileAction {
   };
   return {
     isPending,
-    start: remoteFile => submit(remoteFile, { onSuccess: presentFile, onError: error => showFailure(getErrorMessage(error)) }),
+    start: remoteFile =>
+      submit(remoteFile, { onSuccess: presentFile, onError: error => showFailure(getErrorMessage(error)) }),
   };
 }

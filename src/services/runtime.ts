@@ -67,6 +67,7 @@ export async function loadRuntime(device: Device): Promise<Runtime> {
       tokenRemoval,
       removePersistedCache(keyValueStorage),
       device.notifications.cancelAll(),
+      device.fileTransfer.clearDownloads(),
     ]);
   }
 

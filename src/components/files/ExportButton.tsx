@@ -25,7 +25,8 @@ export function ExportButton(props: ExportButtonProps): ReactElement {
     label,
     isPending,
     disabled,
-    onPress: () => start({ path, query: { ...query, language: i18n.language }, fileName: `${baseName}.xlsx` }),
+    onPress: () =>
+      start({ path, query: { ...query, language: i18n.language }, fileName: `${baseName}.xlsx` }),
   };
   return variant === 'icon' ? (
     <IconButton {...buttonProps} icon="share-outline" />

@@ -45,7 +45,13 @@ function ZoomableImage({ file }: { file: LocalFile }): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View style={StyleSheet.absoluteFill}>
-        <Animated.Image accessible aria-label={file.name} source={{ uri: file.uri }} resizeMode="contain" style={[styles.image, transformStyle]} />
+        <Animated.Image
+          accessible
+          aria-label={file.name}
+          source={{ uri: file.uri }}
+          resizeMode="contain"
+          style={[styles.image, transformStyle]}
+        />
       </Animated.View>
     </GestureDetector>
   );
@@ -67,7 +73,12 @@ export function ImageViewer({ file, onClose }: { file: LocalFile; onClose(): voi
           <Text variant="bodyStrong" color="inverse" centered numberOfLines={1} style={styles.title}>
             {file.name}
           </Text>
-          <IconButton icon="share-outline" color="inverse" label={t('files.share')} onPress={() => fileViewer.share(file)} />
+          <IconButton
+            icon="share-outline"
+            color="inverse"
+            label={t('files.share')}
+            onPress={() => fileViewer.share(file)}
+          />
         </Row>
       </GestureHandlerRootView>
     </Modal>

@@ -17,8 +17,17 @@ export function RemoteImage({ path, fileName }: Omit<RemoteFile, 'query'>): Reac
   if (file) {
     return (
       <>
-        <Touchable aria-label={t('files.viewImage', { name: fileName })} onPress={() => setIsViewerOpen(true)} style={styles.frame}>
-          <Image source={{ uri: file.uri }} resizeMode="cover" resizeMethod="resize" style={StyleSheet.absoluteFill} />
+        <Touchable
+          aria-label={t('files.viewImage', { name: fileName })}
+          onPress={() => setIsViewerOpen(true)}
+          style={styles.frame}
+        >
+          <Image
+            source={{ uri: file.uri }}
+            resizeMode="cover"
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
         </Touchable>
         {isViewerOpen && <ImageViewer file={file} onClose={() => setIsViewerOpen(false)} />}
       </>

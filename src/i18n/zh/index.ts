@@ -6,6 +6,7 @@ export { bookings } from './bookings';
 export { card } from './card';
 export { common } from './common';
 export { dorm } from './dorm';
+export { files } from './files';
 export { health } from './health';
 export { home } from './home';
 export { locate } from './locate';
