@@ -455,6 +455,30 @@ CREATE TABLE "roll_calls" (
 	"ended_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "roster_import_entries" (
+	"import_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"position" integer NOT NULL,
+	"entry" jsonb NOT NULL,
+	CONSTRAINT "roster_import_entries_import_id_kind_position_pk" PRIMARY KEY("import_id","kind","position")
+);
+--> statement-breakpoint
+CREATE TABLE "roster_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"content" "bytea",
+	"encoding" text NOT NULL,
+	"plan_hash" text NOT NULL,
+	"summary" jsonb NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"progress_reported_at" timestamp (3) with time zone,
+	"added_user_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"has_issued_codes" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"applied_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "school_closures" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
@@ -625,6 +649,8 @@ ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_u
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_ended_by_id_users_id_fk" FOREIGN KEY ("ended_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_import_entries" ADD CONSTRAINT "roster_import_entries_import_id_roster_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."roster_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_imports" ADD CONSTRAINT "roster_imports_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_closures" ADD CONSTRAINT "school_closures_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminal_monitors" ADD CONSTRAINT "terminal_monitors_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminal_outages" ADD CONSTRAINT "terminal_outages_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -692,6 +718,7 @@ CREATE INDEX "oa_steps_approver_id_decided_at_request_id_index" ON "oa_steps" US
 CREATE INDEX "roll_call_entries_roll_call_id_name_user_id_index" ON "roll_call_entries" USING btree ("roll_call_id","name","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_active_unique" ON "roll_calls" USING btree ("school_id","kind",coalesce("building_id", "school_id")) WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "roll_calls_school_id_started_at_id_index" ON "roll_calls" USING btree ("school_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "roster_imports_school_id_applied_at_index" ON "roster_imports" USING btree ("school_id","applied_at");--> statement-breakpoint
 CREATE INDEX "school_closures_school_id_end_date_index" ON "school_closures" USING btree ("school_id","end_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "terminal_outages_ongoing_unique" ON "terminal_outages" USING btree ("terminal_id") WHERE "terminal_outages"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "terminal_outages_terminal_id_started_at_index" ON "terminal_outages" USING btree ("terminal_id","started_at");--> statement-breakpoint

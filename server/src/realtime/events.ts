@@ -23,6 +23,7 @@ const topicSchema = z
     'oa',
     'rollCalls',
     'rooms',
+    'rosterImports',
     'terminals',
   ])
   .openapi('Topic');

@@ -156,15 +156,17 @@ export const buildingListSchema = z
   .openapi('DormBuildingList');
 export type BuildingList = z.output<typeof buildingListSchema>;
 
+export const buildingNameSchema = defineTextSchema(60);
+
 export const buildingInputSchema = z.object({
-  name: defineTextSchema(60),
+  name: buildingNameSchema,
   checkInStartDate: dateSchema.nullable(),
   managerIds: z.array(idSchema).max(20),
 });
 export type BuildingInput = z.output<typeof buildingInputSchema>;
 
-const roomNameSchema = defineTextSchema(20);
-const bedNumberSchema = z.number().int().min(1).max(MAX_BEDS_PER_ROOM);
+export const roomNameSchema = defineTextSchema(20);
+export const bedNumberSchema = z.number().int().min(1).max(MAX_BEDS_PER_ROOM);
 
 export const createRoomsSchema = z.object({
   names: z.array(roomNameSchema).min(1).max(100),
