@@ -21,6 +21,7 @@ const DEPENDENT_QUERY_ROOTS: Record<Topic, (Topic | 'home')[]> = {
   oa: ['home', 'dorm'],
   rollCalls: ['home'],
   rooms: [],
+  rosterImports: [],
   terminals: ['home', 'bookings', 'dorm'],
 };
 
