@@ -5,7 +5,6 @@ import { cardNotificationTargets } from './stacks/cardScreens';
 import { dormNotificationTargets } from './stacks/dormScreens';
 import { healthNotificationTargets } from './stacks/healthScreens';
 import { locateNotificationTargets } from './stacks/locateScreens';
-import { meNotificationTargets } from './stacks/meScreens';
 import { messageNotificationTargets } from './stacks/messageScreens';
 import { oaNotificationTargets } from './stacks/oaScreens';
 import { safetyNotificationTargets } from './stacks/safetyScreens';
@@ -22,7 +21,6 @@ const NOTIFICATION_TARGETS: NotificationTargets = {
   ...dormNotificationTargets,
   ...cardNotificationTargets,
   ...locateNotificationTargets,
-  ...meNotificationTargets,
   ...adminNotificationTargets,
 };
 

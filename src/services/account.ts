@@ -37,6 +37,22 @@ export function useSignIn(): ApiMutation<Omit<RequestBody<'signIn'>, 'deviceName
   });
 }
 
+export type AccountKey = RequestBody<'requestPasswordReset'>;
+
+export function useActivateAccount(): ApiMutation<Omit<RequestBody<'activateAccount'>, 'deviceName'>, void> {
+  const { publicApi, startSession } = useRuntime();
+  const { deviceName } = useDevice();
+  return useApiMutation({
+    mutationFn: async request =>
+      startSession(await getData(publicApi.POST('/auth/activate', { body: { ...request, deviceName } }))),
+  });
+}
+
+export function useRequestPasswordReset(): ApiMutation<AccountKey, void> {
+  const { publicApi } = useRuntime();
+  return useApiMutation({ mutationFn: body => getData(publicApi.POST('/auth/forgot-password', { body })) });
+}
+
 const SIGN_OUT_WAIT_MS = 2000;
 
 /** Returns a function that revokes the session if the server answers promptly, and always ends it on the phone. */

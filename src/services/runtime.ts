@@ -65,6 +65,7 @@ export async function loadRuntime(device: Device): Promise<Runtime> {
     releaseCache();
     await Promise.all([
       tokenRemoval,
+      device.biometrics.deleteKey(),
       removePersistedCache(keyValueStorage),
       device.notifications.cancelAll(),
       device.fileTransfer.clearDownloads(),

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Schema } from '../../src/types/api';
 import { FAKE_PASSWORD, Refusal } from './core';
 
+export const FAKE_ACTIVATION_CODE = '7K2M-9QXD-4HTA';
+
 export function registerAuthRoutes(server) {
   server.refreshTokens = new Map();
   const getAccount = (user): Schema<'Account'> => ({ user, school: server.school });
@@ -27,6 +29,23 @@ export function registerAuthRoutes(server) {
     return { accessToken, refreshToken };
   };
 
+  const activateAccount = ({ body }) => {
+    const user = server.users.find(({ accountNo }) => accountNo === body.accountNo);
+    if (!user || body.activationCode !== FAKE_ACTIVATION_CODE)
+      throw new Refusal(401, 'INVALID_ACTIVATION_CODE');
+    return server.createSession(user);
+  };
+
+  server.passwordResetRequests = [];
+  server.requestPasswordReset = user => {
+    const request: Schema<'PasswordResetRequest'> = { user, requestedAt: server.now.toISOString() };
+    server.passwordResetRequests.push(request);
+  };
+  const requestPasswordReset = ({ body }) =>
+    server.users.filter(({ accountNo }) => accountNo === body.accountNo).forEach(server.requestPasswordReset);
+
+  server.route('POST', '/auth/activate', activateAccount, { isPublic: true });
+  server.route('POST', '/auth/forgot-password', requestPasswordReset, { isPublic: true });
   server.route('POST', '/auth/login', signIn, { isPublic: true });
   server.route('POST', '/auth/refresh', refreshSession, { isPublic: true });
   server.route('POST', '/auth/logout', ({ token }) => void server.accessTokens.delete(token));

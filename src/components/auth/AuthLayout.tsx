@@ -4,8 +4,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDevice } from '../../device/DeviceContext';
 import { gradients, PaletteContext, signInPalette, spacing } from '../../theme';
 
+interface AuthLayoutProps {
+  align?: 'center' | 'top';
+  children: ReactNode;
+}
+
 /** The violet frame of the signed-out screens. Common components inside it take the sign-in palette. */
-export function AuthLayout({ children }: { children: ReactNode }): ReactElement {
+export function AuthLayout({ align = 'center', children }: AuthLayoutProps): ReactElement {
   const { Gradient } = useDevice();
   return (
     <PaletteContext value={signInPalette}>
@@ -13,7 +18,10 @@ export function AuthLayout({ children }: { children: ReactNode }): ReactElement 
       <Gradient colors={gradients.signIn} direction="vertical" style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaView style={styles.fill}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, align === 'center' && styles.centered]}
+            >
               {children}
             </ScrollView>
           </SafeAreaView>
@@ -25,5 +33,6 @@ export function AuthLayout({ children }: { children: ReactNode }): ReactElement 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.xxl },
+  centered: { justifyContent: 'center' },
 });

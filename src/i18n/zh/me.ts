@@ -1,6 +1,37 @@
 import type { me as english } from '../en/me';
 
 export const me: typeof english = {
+  privacy: '隐私与安全',
+  locateLookups: '谁查看过我的位置',
+  biometrics: {
+    title: '生物识别解锁',
+    noSensor: '请先在手机设置中录入面容或指纹',
+    enableTitle: '开启生物识别解锁',
+    enableMessage: '打开应用或离开 5 分钟后，需要验证面容或指纹。请输入密码确认。',
+    enable: '开启',
+  },
+  security: '密码与设备',
+  password: {
+    title: '修改密码',
+    current: '当前密码',
+    notice: '其他设备将退出登录，本机保持登录。',
+    submit: '保存新密码',
+    changed: '密码已修改',
+  },
+  devices: {
+    title: '已登录的设备',
+    current: '本机',
+    signedInOn: '{{date}} 登录',
+    lastActive: '最近使用：{{time}}',
+    hint: '如果发现不认识的设备，请将其退出并修改密码。',
+    revoke: '退出 {{deviceName}}',
+    revokeTitle: '退出 {{deviceName}}？',
+    revokeMessage: '该设备需要重新输入密码才能登录。',
+  },
+  notifications: '通知',
+  notificationsOn: '已开启',
+  notificationsMuted: '已关闭 {{total}} 项',
+  version: 'Campanile {{version}}',
   settings: '设置',
   language: '语言',
   appearance: '外观',

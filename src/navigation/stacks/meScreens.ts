@@ -1,5 +1,4 @@
-import type { NotificationTargets } from '../types';
+import { PasswordChangeScreen } from '../../screens/me/PasswordChangeScreen';
+import { SecurityScreen } from '../../screens/me/SecurityScreen';
 
-export const meScreens = {};
-
-export const meNotificationTargets: NotificationTargets = {};
+export const meScreens = { Security: SecurityScreen, PasswordChange: PasswordChangeScreen };

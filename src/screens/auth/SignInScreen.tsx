@@ -1,9 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { Banner, Button, Column, ErrorBanner, FormTextField, Logo, Text } from '../../components/common';
+import {
+  AccountNoField,
+  CurrentPasswordField,
+  SchoolCodeField,
+} from '../../components/auth/credentialFields';
+import { Banner, Button, Column, ErrorBanner, Logo, Text } from '../../components/common';
 import { getCurrentLanguage, LANGUAGE_NAMES } from '../../i18n';
 import { useSignIn } from '../../services/account';
 import { ApiError } from '../../services/api/errors';
@@ -22,12 +28,17 @@ function LockoutCountdown({ lockedUntil }: { lockedUntil: string }): ReactElemen
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const schoolCode = useAppSelector(state => state.preferences.lastSchoolCode);
-  const { control, handleSubmit } = useForm({ defaultValues: { schoolCode, accountNo: '', password: '' } });
+  const { control, getValues, handleSubmit } = useForm({
+    defaultValues: { schoolCode, accountNo: '', password: '' },
+  });
   const signIn = useSignIn();
   const submitForm = handleSubmit(credentials => signIn.submit(credentials));
   const lockedUntil = signIn.error instanceof ApiError ? signIn.error.body.lockedUntil : undefined;
+  const openScreen = (name: 'Activation' | 'ForgotPassword'): void =>
+    navigation.navigate(name, { schoolCode: getValues('schoolCode'), accountNo: getValues('accountNo') });
 
   return (
     <AuthLayout>
@@ -40,41 +51,22 @@ export function SignInScreen(): ReactElement {
           {t('auth.tagline')}
         </Text>
       </Column>
-      <FormTextField
-        control={control}
-        name="schoolCode"
-        required
-        label={t('auth.schoolCode')}
-        icon="school-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={32}
-      />
-      <FormTextField
-        control={control}
-        name="accountNo"
-        required
-        label={t('auth.accountNo')}
-        icon="person-outline"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        maxLength={32}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        required
-        label={t('auth.password')}
-        icon="lock-closed-outline"
-        autoComplete="current-password"
-        secureTextEntry
-        maxLength={128}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+      <SchoolCodeField control={control} name="schoolCode" />
+      <AccountNoField control={control} name="accountNo" />
+      <CurrentPasswordField control={control} name="password" onSubmit={submitForm} />
+      <Button
+        variant="link"
+        label={t('auth.forgotPassword')}
+        style={styles.forgotPassword}
+        onPress={() => openScreen('ForgotPassword')}
       />
       {lockedUntil ? <LockoutCountdown lockedUntil={lockedUntil} /> : <ErrorBanner error={signIn.error} />}
       <Button label={t('auth.signIn')} isPending={signIn.isPending} onPress={submitForm} />
+      <Button
+        variant="secondary"
+        label={t('auth.haveActivationCode')}
+        onPress={() => openScreen('Activation')}
+      />
       <Button
         variant="link"
         icon="language"
@@ -87,5 +79,6 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { marginBottom: spacing.md },
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
   name: { marginTop: spacing.sm, fontSize: 30 },
 });

@@ -1,21 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
-  Badge,
   Button,
-  Card,
-  Column,
   ConfirmSheet,
   ListGroup,
   ListRow,
   OptionSheet,
-  Row,
   ScreenContent,
   ScreenLayout,
   SectionHeader,
   Text,
 } from '../../components/common';
+import { BiometricUnlockRow } from '../../components/me/BiometricUnlockRow';
+import { ProfileCard } from '../../components/users/ProfileCard';
+import { useDevice } from '../../device/DeviceContext';
 import { getCurrentLanguage, LANGUAGE_NAMES } from '../../i18n';
 import { useAccount, useSignOut } from '../../services/account';
 import { useAppDispatch, useAppSelector } from '../../store';
@@ -25,30 +24,11 @@ import { joinDetails } from '../../utils/text';
 const LANGUAGES = ['en', 'zh'] as const;
 const APPEARANCES = ['system', 'dark', 'light'] as const;
 
-function ProfileCard(): ReactElement {
-  const { t } = useTranslation();
-  const { user } = useAccount();
-  return (
-    <Card>
-      <Row>
-        <Avatar name={user.name} size={60} />
-        <Column gap="none" fill>
-          <Text variant="headline">{user.name}</Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(user.accountNo, ...user.classNames)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {user.phoneMasked}
-          </Text>
-        </Column>
-        <Badge label={t(`common.roles.${user.role}`)} tone="blue" />
-      </Row>
-    </Card>
-  );
-}
-
 export function MeScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, school } = useAccount();
+  const { appVersion } = useDevice();
   const dispatch = useAppDispatch();
   const signOut = useSignOut();
   const appearance = useAppSelector(state => state.preferences.appearance);
@@ -58,7 +38,17 @@ export function MeScreen(): ReactElement {
   return (
     <ScreenLayout variant="tab" title={t('common.tabs.Me')}>
       <ScreenContent>
-        <ProfileCard />
+        <ProfileCard user={user} />
+        <SectionHeader title={t('me.privacy')} />
+        <ListGroup>
+          <BiometricUnlockRow />
+          <ListRow
+            icon="key"
+            tone="amber"
+            title={t('me.security')}
+            onPress={() => navigation.navigate('Security')}
+          />
+        </ListGroup>
         <SectionHeader title={t('me.settings')} />
         <ListGroup>
           <ListRow
@@ -77,6 +67,9 @@ export function MeScreen(): ReactElement {
           />
         </ListGroup>
         <Button variant="destructive" label={t('me.signOut')} onPress={() => setOpenSheet('signOut')} />
+        <Text variant="small" color="muted" centered>
+          {joinDetails(school.name, t('me.version', { version: appVersion }))}
+        </Text>
       </ScreenContent>
       {openSheet === 'language' && (
         <OptionSheet
