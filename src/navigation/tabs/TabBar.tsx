@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../../components/common';
+import { useHome } from '../../services/home';
 import { radii, useStyles, type Palette } from '../../theme';
 
 const TAB_ICONS = {
@@ -17,7 +18,11 @@ type TabName = keyof typeof TAB_ICONS;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
-  const badgeCounts: Partial<Record<TabName, number>> = {};
+  const home = useHome().data;
+  const badgeCounts: Partial<Record<TabName, number>> = {
+    Messages: home && home.unreadNoticeCount + home.unreadMessageCount,
+    Approvals: home?.staff?.approvals.count,
+  };
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,11 +1,114 @@
 import type { ReactElement } from 'react';
-import { ScreenLayout } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Banner,
+  Column,
+  IconButton,
+  QueryContent,
+  Row,
+  ScreenLayout,
+  Text,
+} from '../../components/common';
+import { PendingApprovalList } from '../../components/home/PendingApprovalList';
+import { StaffHome } from '../../components/home/StaffHome';
+import { StudentHome } from '../../components/home/StudentHome';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useAccount } from '../../services/account';
+import { useHome } from '../../services/home';
+import type { Schema } from '../../types/api';
+import { joinDetails } from '../../utils/text';
+import { useFormatters, useNow } from '../../utils/useFormatters';
+
+function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour >= 4 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
+}
+
+function Greeting({ now }: { now: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPattern, formatDate } = useFormatters();
+  const { name } = useAccount().user;
+  return (
+    <Row gap="sm">
+      <Avatar name={name} size={42} />
+      <Column gap="none" fill>
+        <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {joinDetails(t(`home.greetings.${getPartOfDay(Number(formatPattern(now, 'H')))}`), formatDate(now))}
+        </Text>
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {name}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const { activeRollCall, hasActiveHelpRequest, staff } = home;
+  return (
+    <>
+      {hasActiveHelpRequest && (
+        <Banner
+          tone="red"
+          icon="alert-circle"
+          message={t('home.helpRequestOpen')}
+          onPress={() => openScreen({ name: 'HelpRequest' })}
+        />
+      )}
+      {activeRollCall && (
+        <Banner
+          tone={activeRollCall.kind === 'drill' ? 'amber' : 'red'}
+          icon="people"
+          message={t(`home.rollCallActive.${activeRollCall.kind}`)}
+          onPress={
+            staff
+              ? () => openScreen({ name: 'RollCallDetail', params: { rollCallId: activeRollCall.id } })
+              : undefined
+          }
+        />
+      )}
+    </>
+  );
+}
 
 export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const { role } = useAccount().user;
+  const query = useHome();
+  const now = useNow();
+  const actions = (
+    <>
+      {role !== 'dormManager' && (
+        <IconButton
+          icon="scan-outline"
+          label={t('home.scan')}
+          onPress={() => openScreen({ name: 'CheckIn', params: { method: 'scan' } })}
+        />
+      )}
+      <IconButton
+        icon="notifications-outline"
+        label={t('home.inbox')}
+        badgeCount={query.data?.unreadNotificationCount}
+        onPress={() => openScreen({ name: 'Inbox' })}
+      />
+    </>
+  );
+
   return (
-    <ScreenLayout variant="tab" title={useAccount().user.name}>
-      {null}
+    <ScreenLayout variant="tab" title={<Greeting now={now} />} actions={actions}>
+      <QueryContent query={query}>
+        {home => (
+          <>
+            <EmergencyBanners home={home} />
+            {home.staff ? <StaffHome home={home} staff={home.staff} /> : <StudentHome home={home} />}
+            <PendingApprovalList home={home} />
+          </>
+        )}
+      </QueryContent>
     </ScreenLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../../device/storage';
 
 const CACHE_KEY = 'queries';
@@ -21,6 +21,17 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Applies each query's optional `meta.redactData`, which removes what must stay in memory. */
+function serializeCache(cache: PersistedClient): string {
+  const queries = cache.clientState.queries.map(query => {
+    const redactData = query.meta?.redactData;
+    return typeof redactData === 'function'
+      ? { ...query, state: { ...query.state, data: redactData(query.state.data) } }
+      : query;
+  });
+  return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
+}
+
 /** Restores and then saves the user's persisted queries. Resolves to a function that stops saving. */
 export async function startCachePersistence(
   queryClient: QueryClient,
@@ -30,6 +41,7 @@ export async function startCachePersistence(
   let isStopped = false;
   const persister = createAsyncStoragePersister({
     key: CACHE_KEY,
+    serialize: serializeCache,
     storage: {
       getItem: key => storage.getItem(key),
       removeItem: key => storage.removeItem(key),

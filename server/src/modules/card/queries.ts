@@ -14,7 +14,7 @@ type CardState = Pick<CardRow, 'cardNo' | 'balanceCents' | 'status' | 'frozenAt'
 const INITIAL_CARD_STATE: CardState = { cardNo: null, balanceCents: 0, status: 'active', frozenAt: null };
 
 /** Spends less refunds. A period with more refunds than spends counts as 0. */
-const netSpendCents = sql<number>`greatest(0,
+export const netSpendCents = sql<number>`greatest(0,
   -sum(${cardTransactions.amountCents}) filter (where ${cardTransactions.kind} in ('spend', 'refund')))`.mapWith(
   Number,
 );
