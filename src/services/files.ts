@@ -14,6 +14,8 @@ export type UploadOptions = Pick<UploadRequest, 'onProgress' | 'signal'>;
 /** A download route of the API. */
 export interface RemoteFile {
   path: string;
+  /** GET by default. */
+  method?: 'GET' | 'POST';
   query?: QueryParams;
   /** The name under which the user sees the file, with its extension. */
   fileName: string;
@@ -78,11 +80,13 @@ export function uploadFile(
 
 export async function downloadFile(
   runtime: Runtime,
-  { path, query, fileName }: RemoteFile,
+  { path, method, query, fileName }: RemoteFile,
 ): Promise<LocalFile> {
   const { apiUrl, fileTransfer } = runtime.device;
   const url = buildUrl(apiUrl, path, query);
-  const result = await transferAsUser(runtime, headers => fileTransfer.download({ url, headers, fileName }));
+  const result = await transferAsUser(runtime, headers =>
+    fileTransfer.download({ url, method, headers, fileName }),
+  );
   if (result.status === 'downloaded') return result.file;
   throw createTransferError(result);
 }

@@ -117,6 +117,14 @@ test('a preview is stale once one of its users has changed', async () => {
   expect((await getUser('S1')).name).toBe('Chen Yu');
 });
 
+test('a stale preview can be repeated and then applied', async () => {
+  const { admin, importLines, preview, apply, getUser } = await createImportedFixture();
+  const { id } = await preview('Account,Name', 'S2,Li Nana');
+  await importLines('Account,Name', 'S2,Li Ning');
+  await apply((await admin.post(`/roster-imports/${id}/preview`)).body);
+  expect((await getUser('S2')).name).toBe('Li Nana');
+});
+
 test('an unrelated change leaves a preview valid', async () => {
   const { school, preview, apply } = await createRosterFixture();
   const rosterImport = await preview(ROSTER_HEADER, CHEN_YU);

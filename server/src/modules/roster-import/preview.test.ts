@@ -121,6 +121,7 @@ test.each([
   ['get', ''],
   ['get', '/users?group=added'],
   ['get', '/errors'],
+  ['post', '/preview'],
   ['post', '/apply'],
   ['post', '/activation-codes?language=en'],
 ])("another school's import is not found: %s %s", async (method, path) => {

@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { runInTransaction, type SchoolContext } from '../../context.ts';
 import { getOnlyRow } from '../../db/client.ts';
-import { ApiError } from '../../http/errors.ts';
+import { ApiError, requireRow } from '../../http/errors.ts';
 import { iterateBatches } from './batches.ts';
 import { runExclusively } from './concurrency.ts';
 import { MAX_FILE_BYTES } from './limits.ts';
 import { parseRoster } from './parse-roster.ts';
 import { planImport, type ImportPlan } from './plan.ts';
-import { getImport } from './queries.ts';
+import { getImport, matchImport } from './queries.ts';
 import type { PreviewQuery, RosterImport } from './schemas.ts';
 import { rosterImportEntries, rosterImports } from './tables.ts';
 
@@ -56,4 +56,15 @@ export async function previewImport(
       return getImport(context, id);
     });
   });
+}
+
+/** Previews the file of a stale preview again, as a new import. An applied import is returned as it is. */
+export async function repeatPreview(context: SchoolContext, importId: string): Promise<RosterImport> {
+  const { fileName, encoding, content } = requireRow(
+    await context.db.select().from(rosterImports).where(matchImport(context, importId)),
+    'Roster import',
+  );
+  return content
+    ? previewImport(context, { name: fileName, encoding }, content)
+    : getImport(context, importId);
 }

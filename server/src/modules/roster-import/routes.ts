@@ -6,7 +6,7 @@ import { idParamsSchema, languageSchema } from '../../http/schemas.ts';
 import { issueImportActivationCodes } from './activation-codes.ts';
 import { applyImport } from './apply.ts';
 import { MAX_FILE_BYTES } from './limits.ts';
-import { previewImport } from './preview.ts';
+import { previewImport, repeatPreview } from './preview.ts';
 import { getImport, getImportOverview, listEntries } from './queries.ts';
 import {
   importOverviewSchema,
@@ -83,6 +83,17 @@ export const rosterImportRoutes = [
     query: pageQuerySchema,
     response: rowErrorPageSchema,
     handler: (context, { params, query }) => listEntries(context, params.id, 'errors', query),
+  }),
+  defineRoute({
+    operationId: 'repeatRosterPreview',
+    summary: "Preview an import's file again, against the school's current state",
+    method: 'post',
+    path: '/roster-imports/{id}/preview',
+    access: ['admin'],
+    params: idParamsSchema,
+    response: rosterImportSchema,
+    status: 201,
+    handler: (context, { params }) => repeatPreview(context, params.id),
   }),
   defineRoute({
     operationId: 'applyRosterImport',
