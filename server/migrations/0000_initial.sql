@@ -526,6 +526,7 @@ CREATE TABLE "terminals" (
 	"key_hash" text,
 	"last_seen_at" timestamp (3) with time zone,
 	"last_check_in_at" timestamp (3) with time zone,
+	"paired_at" timestamp (3) with time zone,
 	"pairing_code_hash" text,
 	"pairing_code_expires_at" timestamp (3) with time zone,
 	"registered_at" timestamp (3) with time zone DEFAULT now() NOT NULL,

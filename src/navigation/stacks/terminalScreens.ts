@@ -1,7 +1,19 @@
+import { AdminTerminalsScreen } from '../../screens/admin/AdminTerminalsScreen';
+import { EditTerminalScreen } from '../../screens/admin/EditTerminalScreen';
+import { RegisterTerminalScreen } from '../../screens/admin/RegisterTerminalScreen';
+import { TerminalDetailScreen } from '../../screens/admin/TerminalDetailScreen';
+import { CheckInScreen } from '../../screens/terminal/CheckInScreen';
+import { TerminalPairingScreen } from '../../screens/terminal/TerminalPairingScreen';
 import type { NotificationTargets } from '../types';
 
-export const terminalScreens = {};
+export const terminalScreens = {
+  CheckIn: CheckInScreen,
+  AdminTerminals: AdminTerminalsScreen,
+  TerminalDetail: TerminalDetailScreen,
+  RegisterTerminal: RegisterTerminalScreen,
+  EditTerminal: EditTerminalScreen,
+};
 
-export const signedOutTerminalScreens = {};
+export const signedOutTerminalScreens = { TerminalPairing: TerminalPairingScreen };
 
 export const terminalNotificationTargets: NotificationTargets = {};

@@ -52,6 +52,10 @@ export function pairTerminal(outerContext: BaseContext, pairingCode: string): Pr
     if (!row) throw new ApiError('PAIRING_CODE_INVALID', 'pairingCode is unknown, used or expired');
 
     const context = { ...baseContext, school: row.school };
+    await context.db
+      .update(terminals)
+      .set({ pairedAt: context.now })
+      .where(eq(terminals.id, row.terminal.id));
     await recordAudit(context, 'terminalPaired', row.terminal);
     return replaceKey(context, row.terminal.id, 'phone');
   });

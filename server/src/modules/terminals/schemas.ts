@@ -29,6 +29,7 @@ export type TerminalView = z.output<typeof terminalSchema>;
 export const terminalDetailSchema = z
   .object({
     ...terminalSchema.shape,
+    pairedAt: timestampSchema.nullable().describe('When a pairing code was last used.'),
     outages: z
       .array(z.object({ startedAt: timestampSchema, endedAt: timestampSchema.nullable() }))
       .describe('The latest ones, newest first.'),

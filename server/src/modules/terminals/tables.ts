@@ -32,6 +32,7 @@ export const terminals = pgTable(
     /** Real time of the last heartbeat. */
     lastSeenAt: timestampColumn(),
     lastCheckInAt: timestampColumn(),
+    pairedAt: timestampColumn(),
     pairingCodeHash: text().unique(),
     /** Real time. */
     pairingCodeExpiresAt: timestampColumn(),

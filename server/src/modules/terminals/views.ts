@@ -65,7 +65,7 @@ export async function getTerminalDetail(context: SchoolContext, terminalId: stri
     .where(eq(terminalOutages.terminalId, terminalId))
     .orderBy(desc(terminalOutages.startedAt))
     .limit(RECENT_OUTAGE_LIMIT);
-  return { ...toTerminalView(context, row), outages };
+  return { ...toTerminalView(context, row), pairedAt: row.terminal.pairedAt, outages };
 }
 
 export async function listTerminals(context: SchoolContext, query: TerminalListQuery): Promise<TerminalPage> {
