@@ -84,11 +84,7 @@ function TerminalFields({ control, options, terminalId }: TerminalFieldsProps): 
         )}
       />
       {options.zones.length === 0 && (
-        <Banner
-          tone="blue"
-          icon="map-outline"
-          message={t('terminals.form.noZones')}
-        />
+        <Banner tone="blue" icon="map-outline" message={t('terminals.form.noZones')} />
       )}
       {type === 'posMachine' ? (
         <FormTextField
