@@ -12,6 +12,7 @@ export { home } from './home';
 export { locate } from './locate';
 export { me } from './me';
 export { messages } from './messages';
+export { notices } from './notices';
 export { notifications } from './notifications';
 export { oa } from './oa';
 export { rosterImport } from './rosterImport';
