@@ -10,6 +10,8 @@ export interface Palette {
   mutedText: string;
   primary: string;
   onPrimary: string;
+  /** A bar that is not selected. */
+  chartBar: string;
   /** `foreground` reaches 4.5:1 on `tint`, which is translucent. */
   tones: Record<Tone, { foreground: string; tint: string }>;
 }
@@ -35,6 +37,7 @@ export const darkPalette: Palette = {
   mutedText: '#9a9aae',
   primary: '#10b981',
   onPrimary: '#04231a',
+  chartBar: '#1d453b',
   tones: {
     green: { foreground: '#34d399', tint: TINTS.green },
     blue: { foreground: '#60a5fa', tint: TINTS.blue },
@@ -57,6 +60,7 @@ export const lightPalette: Palette = {
   mutedText: '#5b6472',
   primary: '#047857',
   onPrimary: '#ffffff',
+  chartBar: '#b5dfd1',
   tones: {
     green: { foreground: '#047153', tint: TINTS.green },
     blue: { foreground: '#1d4ed8', tint: TINTS.blue },

@@ -1,5 +1,16 @@
+import { AdminZonesScreen } from '../../screens/locate/AdminZonesScreen';
+import { LocateLookupsScreen } from '../../screens/locate/LocateLookupsScreen';
+import { LocateResultScreen } from '../../screens/locate/LocateResultScreen';
+import { LocateScreen } from '../../screens/locate/LocateScreen';
+import { ZoneFormScreen } from '../../screens/locate/ZoneFormScreen';
 import type { NotificationTargets } from '../types';
 
-export const locateScreens = {};
+export const locateScreens = {
+  Locate: LocateScreen,
+  LocateResult: LocateResultScreen,
+  LocateLookups: LocateLookupsScreen,
+  AdminZones: AdminZonesScreen,
+  ZoneForm: ZoneFormScreen,
+};
 
 export const locateNotificationTargets: NotificationTargets = {};

@@ -5,7 +5,7 @@ import { ApiError, requireRow } from '../../http/errors.ts';
 import { recordAudit } from '../audit/service.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { getUserSummary } from '../users/queries.ts';
-import { appendTransaction, lockCard } from './ledger.ts';
+import { appendTransaction, formatAmount, lockCard } from './ledger.ts';
 import {
   cardTransactionSchema,
   type CardTransaction,
@@ -40,7 +40,7 @@ async function applyAdjustment(
   const transaction = await appendTransaction(context, card, adjustment);
   const holder = await getUserSummary(context, card.userId);
   await recordAudit(context, auditAction, holder, { amountCents, note: transaction.note });
-  await notifyUsers(context, [card.userId], { kind: notificationKind, params: { amountCents } });
+  await notifyUsers(context, [card.userId], { kind: notificationKind, params: { amount: formatAmount(context, amountCents) } });
   return getTransaction(context, transaction.id);
 }
 

@@ -20,7 +20,7 @@ test('records a repeated top-up once', async () => {
 
 test('notifies the holder of a top-up', async () => {
   const { listNotificationsOfKind } = await createCardFixture({ balanceCents: 5000 });
-  expect(await listNotificationsOfKind('cardToppedUp')).toMatchObject([{ params: { amountCents: 5000 } }]);
+  expect(await listNotificationsOfKind('cardToppedUp')).toMatchObject([{ params: { amount: '¥50.00' } }]);
 });
 
 test('reverses a top-up once', async () => {

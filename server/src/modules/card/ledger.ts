@@ -23,6 +23,16 @@ export async function lockCard(context: SchoolContext, userId: string): Promise<
   );
 }
 
+/** For notification texts, which the app interpolates without formatting: "¥14.50". */
+export function formatAmount({ school }: SchoolContext, cents: number): string {
+  return (cents / 100).toLocaleString('en', {
+    style: 'currency',
+    currency: school.currency,
+    currencyDisplay: 'narrowSymbol',
+    minimumFractionDigits: 2,
+  });
+}
+
 export function publishCardChange(context: SchoolContext, userId: string): void {
   publishChange(context, 'card', { userIds: [userId] });
 }
@@ -46,7 +56,8 @@ export async function appendTransaction(
   );
 
   if (card.balanceCents >= LOW_BALANCE_CENTS && balanceCents < LOW_BALANCE_CENTS) {
-    await notifyUsers(context, [userId], { kind: 'cardLowBalance', params: { balanceCents } });
+    const params = { balance: formatAmount(context, balanceCents) };
+    await notifyUsers(context, [userId], { kind: 'cardLowBalance', params });
   }
   publishCardChange(context, userId);
   return transaction;

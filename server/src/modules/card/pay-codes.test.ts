@@ -74,6 +74,12 @@ test('voids a shown code on freezing, also after unfreezing', async () => {
   expect((await chargeCode(payCode)).body.code).toBe('PAY_CODE_INVALID');
 });
 
+test('reports a code as unusable once the card is frozen', async () => {
+  const { student, payCode } = await createFixture();
+  await student.post('/card/freeze');
+  expect((await student.get(`/card/pay-codes/${payCode.id}`)).body.isUsable).toBe(false);
+});
+
 test('refuses text that is not a pay code', async () => {
   const { chargeCode } = await createFixture();
   expect((await chargeCode({ code: 'C-1001' })).body.code).toBe('PAY_CODE_INVALID');

@@ -47,14 +47,15 @@ export async function createPayCode(outerContext: UserContext): Promise<PayCode>
 }
 
 export async function getPayCodeUsage(context: UserContext, payCodeId: string): Promise<PayCodeUsage> {
-  const { transactionId } = requireRow(
+  const { transactionId, expiresAt } = requireRow(
     await context.db
-      .select({ transactionId: payCodes.transactionId })
+      .select({ transactionId: payCodes.transactionId, expiresAt: payCodes.expiresAt })
       .from(payCodes)
       .where(and(eq(payCodes.id, payCodeId), eq(payCodes.userId, context.actor.id))),
     'Pay code',
   );
-  return { transaction: transactionId ? await getTransaction(context, transactionId) : null };
+  if (!transactionId) return { isUsable: expiresAt > context.now, transaction: null };
+  return { isUsable: false, transaction: await getTransaction(context, transactionId) };
 }
 
 /** Identifies the holder of `code`, whether or not the code is still usable. */

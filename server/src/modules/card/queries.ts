@@ -10,8 +10,8 @@ import { cards, cardTransactions, type CardRow } from './tables.ts';
 
 const MIN_CHART_MONTH_COUNT = 6;
 
-type CardState = Pick<CardRow, 'cardNo' | 'balanceCents' | 'status' | 'frozenAt'>;
-const INITIAL_CARD_STATE: CardState = { cardNo: null, balanceCents: 0, status: 'active', frozenAt: null };
+type CardState = Pick<CardRow, 'cardNo' | 'balanceCents' | 'status'>;
+const INITIAL_CARD_STATE: CardState = { cardNo: null, balanceCents: 0, status: 'active' };
 
 /** Spends less refunds. A period with more refunds than spends counts as 0. */
 export const netSpendCents = sql<number>`greatest(0,
@@ -83,7 +83,7 @@ async function listMonthlySpend(
 
 export async function getCard(context: SchoolContext, userId: string): Promise<Card> {
   const holder = await getUserSummary(context, userId);
-  const { cardNo, balanceCents, status, frozenAt } = await getCardState(context, userId);
+  const { cardNo, balanceCents, status } = await getCardState(context, userId);
   const currentMonth = getLocalMonth(context.now, context.school.timezone);
   return {
     holder,
@@ -91,7 +91,6 @@ export async function getCard(context: SchoolContext, userId: string): Promise<C
     balanceCents,
     isBalanceLow: balanceCents < LOW_BALANCE_CENTS,
     status,
-    frozenAt: status === 'frozen' ? frozenAt : null,
     currentMonth,
     monthlySpend: await listMonthlySpend(context, userId, currentMonth),
     maxAmountCents: MAX_AMOUNT_CENTS,

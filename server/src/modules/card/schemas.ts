@@ -29,7 +29,6 @@ export const cardSchema = z
     balanceCents: z.number().int(),
     isBalanceLow: z.boolean(),
     status: cardStatusSchema,
-    frozenAt: timestampSchema.nullable(),
     currentMonth: monthSchema,
     monthlySpend: z
       .array(z.object({ month: monthSchema, spendCents: z.number().int() }).openapi('MonthlySpend'))
@@ -87,6 +86,7 @@ export const payCodeSchema = z
 export type PayCode = z.output<typeof payCodeSchema>;
 
 export const payCodeUsageSchema = z.object({
+  isUsable: z.boolean().describe('False once the code is used, expired or void.'),
   transaction: defineNullable(cardTransactionSchema).describe('Null until the code is used.'),
 });
 export type PayCodeUsage = z.output<typeof payCodeUsageSchema>;

@@ -72,7 +72,6 @@ async function lookUpUser(context: UserContext, userId: string, reason: LookupRe
   return {
     user,
     reason,
-    at: context.now,
     lastDetection,
     isStale: lastDetection !== null && lastDetection.at < subHours(context.now, STALE_AFTER_HOURS),
     leaveEndsAt,

@@ -78,7 +78,6 @@ export const lookupResultSchema = z
   .object({
     user: userSummarySchema,
     reason: lookupReasonSchema,
-    at: timestampSchema,
     lastDetection: defineNullable(zoneDetectionSchema).describe(
       'Null without a detection in `retentionDays`.',
     ),

@@ -1,0 +1,47 @@
+import { captureScreen, expect, test } from '../support/screenshots';
+
+test('student', async ({ demo, openApp }) => {
+  const page = await openApp(demo.student, '/locate');
+  await expect(page.getByText(/Last seen/)).toBeVisible();
+  await captureScreen(page, 'locate-own');
+
+  await page.getByRole('button', { name: /Who viewed my location/ }).click();
+  await expect(page.getByText('Teacher · Missing from class')).toBeVisible();
+  await captureScreen(page, 'locate-lookups');
+});
+
+test('teacher', async ({ demo, openApp }) => {
+  const page = await openApp(demo.teacher, '/locate');
+  await expect(page.getByText('Your students')).toBeVisible();
+  await captureScreen(page, 'locate-search');
+
+  await page.getByLabel('Search by name or student ID').fill('chen');
+  await page.getByRole('button', { name: /Chen Wei/ }).last().click();
+  await page.getByRole('combobox').selectOption({ label: 'Missing from class' });
+  await captureScreen(page, 'locate-reason');
+
+  await page.getByRole('button', { name: 'Show last location' }).click();
+  await expect(page.getByText(/Last seen/)).toBeVisible();
+  await captureScreen(page, 'locate-result');
+});
+
+test('alert position of a student who was never detected', async ({ campus, openApp, signInToApi }) => {
+  await (await signInToApi(campus.student)).post('/help-requests', {
+    idempotencyKey: 'K1',
+    position: { latitude: 31.2989, longitude: 121.5035 },
+  });
+  const [alert] = (await (await signInToApi(campus.teacher)).get('/alerts')).body.items;
+  const page = await openApp(campus.teacher, `/locate-result?alertId=${alert.id}`);
+  await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeVisible();
+  await captureScreen(page, 'locate-alert');
+});
+
+test('zones', async ({ demo, openApp }) => {
+  const page = await openApp(demo.admin, '/admin-zones');
+  await expect(page.getByRole('button', { name: /Swimming pool/ })).toBeVisible();
+  await captureScreen(page, 'locate-zones');
+
+  await page.getByRole('button', { name: /Swimming pool/ }).click();
+  await expect(page.getByText('Edit zone')).toBeVisible();
+  await captureScreen(page, 'locate-zone-form');
+});
