@@ -7,7 +7,11 @@ test.beforeEach(async ({ campus, signInToApi }) => {
   await issueCard(await signInToApi(campus.admin), campus.student, SPEND.cardNo);
 });
 
-test('"Report lost" freezes the card, and a terminal then refuses a spend', async ({ server, campus, openApp }) => {
+test('"Report lost" freezes the card, and a terminal then refuses a spend', async ({
+  server,
+  campus,
+  openApp,
+}) => {
   const page = await openApp(campus.student, '/card');
 
   await page.getByRole('button', { name: 'Report lost' }).click();
@@ -19,7 +23,12 @@ test('"Report lost" freezes the card, and a terminal then refuses a spend', asyn
   });
 });
 
-test('after unfreezing with the password, a spend appears on the open screen', async ({ server, campus, openApp, signInToApi }) => {
+test('after unfreezing with the password, a spend appears on the open screen', async ({
+  server,
+  campus,
+  openApp,
+  signInToApi,
+}) => {
   await (await signInToApi(campus.student)).post('/card/freeze');
   const page = await openApp(campus.student, '/card');
   await page.getByRole('button', { name: 'Unfreeze' }).click();

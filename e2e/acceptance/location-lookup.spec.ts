@@ -9,7 +9,12 @@ test("a teacher's search does not find a student of another class", async ({ cam
   await expect(page.getByText('No student found')).toBeVisible();
 });
 
-test("a teacher sees their own student's last zone, and the student sees the lookup", async ({ server, campus, openApp, signInToApi }) => {
+test("a teacher sees their own student's last zone, and the student sees the lookup", async ({
+  server,
+  campus,
+  openApp,
+  signInToApi,
+}) => {
   await issueCard(await signInToApi(campus.admin), campus.student, 'C-0142');
   await postAsTerminal(server, campus.terminals.reader, 'detections', {
     detections: [{ cardNo: 'C-0142', at: '2027-03-01T08:46:00+08:00' }],

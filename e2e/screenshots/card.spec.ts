@@ -40,7 +40,11 @@ test('pay code', async ({ server, campus, openApp, signInToApi }) => {
   await expect(page.getByText(/works until it expires/)).toBeVisible();
   await captureScreen(page, 'card-pay-code-offline');
 
-  await postAsTerminal(server, campus.terminals.payment, 'spend', { idempotencyKey: 'K1', payCode, amountCents: 1450 });
+  await postAsTerminal(server, campus.terminals.payment, 'spend', {
+    idempotencyKey: 'K1',
+    payCode,
+    amountCents: 1450,
+  });
   await setOffline(page, false);
   await expect(page.getByText('Paid ¥14.50')).toBeVisible();
   await captureScreen(page, 'card-receipt');
@@ -67,7 +71,10 @@ test('card office', async ({ demo, openApp }) => {
   await captureScreen(page, 'card-replace');
   await page.getByRole('button', { name: 'Cancel' }).last().click();
 
-  await page.getByRole('button', { name: /North Canteen/ }).first().click();
+  await page
+    .getByRole('button', { name: /North Canteen/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Refund', exact: true }).click();
   await captureScreen(page, 'card-refund');
 });

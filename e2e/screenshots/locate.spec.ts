@@ -16,7 +16,10 @@ test('teacher', async ({ demo, openApp }) => {
   await captureScreen(page, 'locate-search');
 
   await page.getByLabel('Search by name or student ID').fill('chen');
-  await page.getByRole('button', { name: /Chen Wei/ }).last().click();
+  await page
+    .getByRole('button', { name: /Chen Wei/ })
+    .last()
+    .click();
   await page.getByRole('combobox').selectOption({ label: 'Missing from class' });
   await captureScreen(page, 'locate-reason');
 
@@ -26,7 +29,9 @@ test('teacher', async ({ demo, openApp }) => {
 });
 
 test('alert position of a student who was never detected', async ({ campus, openApp, signInToApi }) => {
-  await (await signInToApi(campus.student)).post('/help-requests', {
+  await (
+    await signInToApi(campus.student)
+  ).post('/help-requests', {
     idempotencyKey: 'K1',
     position: { latitude: 31.2989, longitude: 121.5035 },
   });

@@ -86,7 +86,12 @@ export function useCorrectTransaction({
   return useApiMutation({
     mutationFn: ({ amountCents, note }, idempotencyKey) =>
       kind === 'spend'
-        ? getData(api.POST('/card/transactions/{id}/refunds', { params, body: { amountCents, note, idempotencyKey } }))
+        ? getData(
+            api.POST('/card/transactions/{id}/refunds', {
+              params,
+              body: { amountCents, note, idempotencyKey },
+            }),
+          )
         : getData(api.POST('/card/transactions/{id}/reversal', { params, body: { note, idempotencyKey } })),
     invalidates: ['card'],
   });

@@ -26,7 +26,11 @@ async function fetchUsage(api: ApiClient, id: string) {
 }
 
 /** Checks the current code before replacing it, so that a renewal never hides a payment. */
-async function fetchNextState(api: ApiClient, state: PayCodeState | undefined, now: number): Promise<PayCodeState> {
+async function fetchNextState(
+  api: ApiClient,
+  state: PayCodeState | undefined,
+  now: number,
+): Promise<PayCodeState> {
   if (state?.receipt) return state;
   if (state) {
     const { isUsable, transaction } = await fetchUsage(api, state.payCode.id);

@@ -19,7 +19,9 @@ export function useSaveZone(id?: string): ApiMutation<Schema<'ZoneInput'>, Zone>
   const api = useApi();
   return useApiMutation({
     mutationFn: body =>
-      id ? getData(api.PUT('/zones/{id}', { params: { path: { id } }, body })) : getData(api.POST('/zones', { body })),
+      id
+        ? getData(api.PUT('/zones/{id}', { params: { path: { id } }, body }))
+        : getData(api.POST('/zones', { body })),
     invalidates: ['admin', 'terminals'],
   });
 }

@@ -8,10 +8,12 @@ const sumAmounts = transactions => transactions.reduce((sum, { amountCents }) =>
 export function registerCardRoutes(server) {
   const cards = new Map();
   const findUser = id => server.users.find(user => user.id === id);
-  const listMonth = (user, month) => server.getCard(user).transactions.filter(({ at }) => at.startsWith(month));
+  const listMonth = (user, month) =>
+    server.getCard(user).transactions.filter(({ at }) => at.startsWith(month));
 
   server.getCard = user => {
-    if (!cards.has(user.id)) cards.set(user.id, { status: 'active', cardNo: 'C-0142', transactions: [], payCodes: [] });
+    if (!cards.has(user.id))
+      cards.set(user.id, { status: 'active', cardNo: 'C-0142', transactions: [], payCodes: [] });
     return cards.get(user.id);
   };
 
@@ -35,7 +37,12 @@ export function registerCardRoutes(server) {
 
   server.chargeCard = (user, amountCents, fields = {}) => {
     if (server.getCard(user).status === 'frozen') throw new Refusal(409, 'CARD_FROZEN');
-    return server.appendTransaction(user, { kind: 'spend', amountCents: -amountCents, merchant: 'North Canteen', ...fields });
+    return server.appendTransaction(user, {
+      kind: 'spend',
+      amountCents: -amountCents,
+      merchant: 'North Canteen',
+      ...fields,
+    });
   };
 
   server.chargePayCode = (user, amountCents) => {
@@ -71,7 +78,13 @@ export function registerCardRoutes(server) {
     const amountCents = getAmountCents(original);
     original.correctedCents += Math.abs(amountCents);
     original.correctableCents -= Math.abs(amountCents);
-    return server.appendTransaction(holder, { kind, amountCents, note, merchant: original.merchant, correctableCents: 0 });
+    return server.appendTransaction(holder, {
+      kind,
+      amountCents,
+      note,
+      merchant: original.merchant,
+      correctableCents: 0,
+    });
   }
 
   const buildPage = (user, { month }) => ({ items: listMonth(user, month), nextCursor: null });
@@ -98,9 +111,15 @@ export function registerCardRoutes(server) {
   });
 
   server.route('GET', '/cards/:id', ({ params }) => buildCard(findUser(params.id)));
-  server.route('GET', '/cards/:id/transactions', ({ params, query }) => buildPage(findUser(params.id), query));
-  server.route('POST', '/cards/:id/top-ups', ({ params, body }) => server.topUpCard(findUser(params.id), body.amountCents));
-  server.route('PUT', '/cards/:id/number', ({ params, body }) => updateCard(findUser(params.id), { ...body, status: 'active' }));
+  server.route('GET', '/cards/:id/transactions', ({ params, query }) =>
+    buildPage(findUser(params.id), query),
+  );
+  server.route('POST', '/cards/:id/top-ups', ({ params, body }) =>
+    server.topUpCard(findUser(params.id), body.amountCents),
+  );
+  server.route('PUT', '/cards/:id/number', ({ params, body }) =>
+    updateCard(findUser(params.id), { ...body, status: 'active' }),
+  );
   server.route('POST', '/card/transactions/:id/refunds', ({ params, body }) =>
     correctTransaction(params.id, 'refund', () => body.amountCents, body.note),
   );

@@ -13,7 +13,13 @@ export interface AdjustmentValues {
   note: string;
 }
 
-export function AmountField({ control, maxCents }: { control: Control<AdjustmentValues>; maxCents: number }): ReactElement {
+export function AmountField({
+  control,
+  maxCents,
+}: {
+  control: Control<AdjustmentValues>;
+  maxCents: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { currencySymbol } = useAccount().school;

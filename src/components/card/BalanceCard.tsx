@@ -26,7 +26,11 @@ export function BalanceCard({ card, caption }: { card: Schema<'Card'>; caption: 
         <Text variant="caption" color="inverse">
           {caption}
         </Text>
-        <Text variant="caption" color="inverse" aria-label={suffix ? t('card.numberEnding', { suffix }) : undefined}>
+        <Text
+          variant="caption"
+          color="inverse"
+          aria-label={suffix ? t('card.numberEnding', { suffix }) : undefined}
+        >
           {suffix ? `•••• ${suffix}` : t('card.noPhysicalCard')}
         </Text>
       </Row>

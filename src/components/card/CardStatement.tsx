@@ -19,7 +19,13 @@ interface CardStatementProps {
 }
 
 /** The monthly chart and the selected month's transactions, grouped by day. */
-export function CardStatement({ card, cardQuery, userId, header, onCorrect }: CardStatementProps): ReactElement {
+export function CardStatement({
+  card,
+  cardQuery,
+  userId,
+  header,
+  onCorrect,
+}: CardStatementProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);

@@ -38,7 +38,9 @@ export function CorrectionSheet({ transaction, onClose }: CorrectionSheetProps):
       confirmLabel={t(`card.corrections.${correction}.confirm`, textValues)}
       isDestructive={correction === 'reversal'}
       mutation={correctTransaction}
-      onConfirm={handleSubmit(({ note }) => correctTransaction.submit({ amountCents, note }, { onSuccess: handleSuccess }))}
+      onConfirm={handleSubmit(({ note }) =>
+        correctTransaction.submit({ amountCents, note }, { onSuccess: handleSuccess }),
+      )}
       onClose={onClose}
     >
       {correction === 'refund' && <AmountField control={control} maxCents={correctableCents} />}

@@ -51,7 +51,15 @@ export function MonthlySpendCard(props: MonthlySpendCardProps): ReactElement {
         />
       </Row>
       <SpendChart {...props} months={getChartMonths(months, selectedIndex)} />
-      {isSheetOpen && <OptionSheet title={t('card.chooseMonth')} options={monthOptions.reverse()} value={selectedMonth} onChange={onSelect} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('card.chooseMonth')}
+          options={monthOptions.reverse()}
+          value={selectedMonth}
+          onChange={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }

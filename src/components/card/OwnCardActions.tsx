@@ -46,7 +46,13 @@ export function OwnCardActions({ card }: { card: Schema<'Card'> }): ReactElement
       ) : (
         <>
           <Row align="stretch">
-            <Button compact fill icon="qr-code-outline" label={t('card.payCode.title')} onPress={() => navigation.navigate('PayCode')} />
+            <Button
+              compact
+              fill
+              icon="qr-code-outline"
+              label={t('card.payCode.title')}
+              onPress={() => navigation.navigate('PayCode')}
+            />
             <Button
               compact
               fill
@@ -58,7 +64,9 @@ export function OwnCardActions({ card }: { card: Schema<'Card'> }): ReactElement
             />
           </Row>
           <ErrorBanner error={freezeCard.error} />
-          {card.isBalanceLow && <Banner tone="amber" icon="wallet-outline" message={t('card.lowBalanceMessage')} />}
+          {card.isBalanceLow && (
+            <Banner tone="amber" icon="wallet-outline" message={t('card.lowBalanceMessage')} />
+          )}
         </>
       )}
       {isUnfreezing && <UnfreezeSheet onClose={() => setIsUnfreezing(false)} />}

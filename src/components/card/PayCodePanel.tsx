@@ -30,11 +30,15 @@ export function PayCodePanel({ payCode, secondsUntilExpiry, canRenew }: PayCodeP
 
   const marginSeconds = canRenew ? RENEWAL_MARGIN_SECONDS : 0;
   const seconds = Math.max(0, secondsUntilExpiry - marginSeconds);
-  const countdown = canRenew ? t('card.payCode.renewsIn', { seconds }) : t('card.payCode.expiresIn', { seconds });
+  const countdown = canRenew
+    ? t('card.payCode.renewsIn', { seconds })
+    : t('card.payCode.expiresIn', { seconds });
 
   return (
     <>
-      {!canRenew && <Banner tone="amber" icon="cloud-offline-outline" message={t('card.payCode.cannotRenew')} />}
+      {!canRenew && (
+        <Banner tone="amber" icon="cloud-offline-outline" message={t('card.payCode.cannotRenew')} />
+      )}
       <Card style={styles.card}>
         <Column gap="none">
           <Text variant="headline" centered>
@@ -45,7 +49,12 @@ export function PayCodePanel({ payCode, secondsUntilExpiry, canRenew }: PayCodeP
           </Text>
         </Column>
         <View accessible role="img" aria-label={t('card.payCode.imageLabel')} style={styles.quietZone}>
-          <QRCode value={payCode.code} size={CODE_SIZE} color={fixedColors.black} backgroundColor={fixedColors.white} />
+          <QRCode
+            value={payCode.code}
+            size={CODE_SIZE}
+            color={fixedColors.black}
+            backgroundColor={fixedColors.white}
+          />
         </View>
         <Column gap="sm" style={styles.countdown}>
           <ProgressBar progress={seconds / (payCode.lifetimeSeconds - marginSeconds)} label={countdown} />

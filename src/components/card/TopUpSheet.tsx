@@ -14,7 +14,9 @@ export function TopUpSheet({ card, onClose }: { card: Schema<'Card'>; onClose():
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const topUp = useTopUpCard(card.holder.id);
-  const { control, handleSubmit, setValue } = useForm<AdjustmentValues>({ defaultValues: { amount: '', note: '' } });
+  const { control, handleSubmit, setValue } = useForm<AdjustmentValues>({
+    defaultValues: { amount: '', note: '' },
+  });
   const amountCents = parseAmountCents(useWatch({ control, name: 'amount' })) ?? 0;
   const amount = formatMoney(amountCents);
 
@@ -46,7 +48,12 @@ export function TopUpSheet({ card, onClose }: { card: Schema<'Card'>; onClose():
           />
         ))}
       </ChipGroup>
-      <FormTextField control={control} name="note" label={t('card.office.optionalNote')} maxLength={MAX_NOTE_LENGTH} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('card.office.optionalNote')}
+        maxLength={MAX_NOTE_LENGTH}
+      />
     </ConfirmSheet>
   );
 }

@@ -15,7 +15,8 @@ interface TransactionSheetProps {
 export function TransactionSheet({ transaction, onCorrect, onClose }: TransactionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
-  const { kind, merchant, amountCents, balanceAfterCents, correctedCents, correctableCents, note, at } = transaction;
+  const { kind, merchant, amountCents, balanceAfterCents, correctedCents, correctableCents, note, at } =
+    transaction;
   const isSpend = kind === 'spend';
   return (
     <Sheet onClose={onClose}>
@@ -33,7 +34,10 @@ export function TransactionSheet({ transaction, onCorrect, onClose }: Transactio
         <ListRow title={t('card.time')} value={formatDateTime(at)} />
         <ListRow title={t('card.balanceAfter')} value={formatMoney(balanceAfterCents)} />
         {correctedCents > 0 && (
-          <ListRow title={isSpend ? t('card.refunded') : t('card.reversed')} value={formatMoney(correctedCents)} />
+          <ListRow
+            title={isSpend ? t('card.refunded') : t('card.reversed')}
+            value={formatMoney(correctedCents)}
+          />
         )}
         {note !== null && <ListRow title={t('card.note')} subtitle={note} />}
       </ListGroup>

@@ -11,10 +11,18 @@ function useAgeLabel(at: string): string {
   if (minutes < 1) return t('locate.lastSeen.justNow');
   if (minutes < 60) return t('locate.lastSeen.minutes', { minutes });
   const hours = Math.floor(minutes / 60);
-  return hours < 48 ? t('locate.lastSeen.hours', { hours }) : t('locate.lastSeen.days', { days: Math.floor(hours / 24) });
+  return hours < 48
+    ? t('locate.lastSeen.hours', { hours })
+    : t('locate.lastSeen.days', { days: Math.floor(hours / 24) });
 }
 
-export function DetectionCard({ detection, isStale }: { detection: Schema<'ZoneDetection'>; isStale?: boolean }): ReactElement {
+export function DetectionCard({
+  detection,
+  isStale,
+}: {
+  detection: Schema<'ZoneDetection'>;
+  isStale?: boolean;
+}): ReactElement {
   const { formatTime, formatDateTime, getSchoolDate } = useFormatters();
   const { zoneName, terminalName, at } = detection;
   const ageLabel = useAgeLabel(at);

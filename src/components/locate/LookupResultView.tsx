@@ -35,13 +35,22 @@ export function LookupResultView({ request }: { request: Schema<'LookupRequest'>
           <Text variant="caption" color="muted">
             {t('locate.yourReason')}
           </Text>
-          <Badge tone={reason === 'missingFromClass' ? 'amber' : 'red'} label={t(`locate.reasons.${reason}`)} />
+          <Badge
+            tone={reason === 'missingFromClass' ? 'amber' : 'red'}
+            label={t(`locate.reasons.${reason}`)}
+          />
         </Row>
       </Card>
       {leaveEndsAt && (
-        <Banner tone="green" icon="calendar-outline" message={t('locate.onLeave', { time: formatDateTime(leaveEndsAt) })} />
+        <Banner
+          tone="green"
+          icon="calendar-outline"
+          message={t('locate.onLeave', { time: formatDateTime(leaveEndsAt) })}
+        />
       )}
-      {isStale && <Banner tone="amber" icon="time-outline" message={t('locate.stale', { name: user.name })} />}
+      {isStale && (
+        <Banner tone="amber" icon="time-outline" message={t('locate.stale', { name: user.name })} />
+      )}
       <Banner tone="blue" icon="eye-outline" message={t('locate.recorded', { name: user.name })} />
     </>
   );

@@ -36,11 +36,22 @@ export function OwnLocationList(): ReactElement {
           {t('locate.retention', { days: query.data?.retentionDays })}
         </Text>
       }
-      empty={{ icon: 'location', tone: 'blue', title: t('locate.noOwnZones'), message: t('locate.noOwnZonesMessage') }}
+      empty={{
+        icon: 'location',
+        tone: 'blue',
+        title: t('locate.noOwnZones'),
+        message: t('locate.noOwnZonesMessage'),
+      }}
       getKey={({ at, zoneName, terminalName }) => `${at} ${zoneName} ${terminalName}`}
       getSectionTitle={detection => formatDay(detection.at)}
       renderItem={({ zoneName, terminalName, at }) => (
-        <ListRow icon="location" tone="blue" title={zoneName} subtitle={terminalName} value={formatTime(at)} />
+        <ListRow
+          icon="location"
+          tone="blue"
+          title={zoneName}
+          subtitle={terminalName}
+          value={formatTime(at)}
+        />
       )}
     />
   );

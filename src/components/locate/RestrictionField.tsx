@@ -12,7 +12,11 @@ type ZoneRestriction = Schema<'ZoneRestriction'>;
 const RESTRICTION_KINDS = ['none', 'always', 'daily'] as const;
 const OVERNIGHT_RESTRICTION = { kind: 'daily', startMinute: 22 * 60, endMinute: 6 * 60 } as const;
 
-function TimeField(props: { label: string; minuteOfDay: number; onChange(minuteOfDay: number): void }): ReactElement {
+function TimeField(props: {
+  label: string;
+  minuteOfDay: number;
+  onChange(minuteOfDay: number): void;
+}): ReactElement {
   const { DateTimeField } = useDevice();
   const { i18n } = useTranslation();
   const styles = useStyles(buildStyles);
@@ -53,9 +57,16 @@ export function RestrictionField({ value, onChange, error }: RestrictionFieldPro
     if (kind !== value.kind) onChange(kind === 'daily' ? OVERNIGHT_RESTRICTION : { kind });
   };
   return (
-    <Field label={t('locate.zones.restricted')} hint={t(`locate.zones.restrictionHints.${value.kind}`)} error={error}>
+    <Field
+      label={t('locate.zones.restricted')}
+      hint={t(`locate.zones.restrictionHints.${value.kind}`)}
+      error={error}
+    >
       <SegmentedControl
-        options={RESTRICTION_KINDS.map(kind => ({ value: kind, label: t(`locate.zones.restrictions.${kind}`) }))}
+        options={RESTRICTION_KINDS.map(kind => ({
+          value: kind,
+          label: t(`locate.zones.restrictions.${kind}`),
+        }))}
         value={value.kind}
         onChange={selectKind}
       />

@@ -29,7 +29,9 @@ export function StudentSearchList(): ReactElement {
       <QueryList
         query={query}
         items={query.data}
-        header={<SearchField value={searchText} onChangeText={setSearchText} placeholder={t('locate.search')} />}
+        header={
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('locate.search')} />
+        }
         empty={{
           icon: search ? 'search' : 'people',
           tone: 'blue',

@@ -38,7 +38,8 @@ export function ZoneForm({ zone }: { zone?: Schema<'Zone'> }): ReactElement {
     control,
     name: 'restriction',
     rules: {
-      validate: value => value.kind !== 'daily' || value.startMinute !== value.endMinute || t('locate.zones.sameTimes'),
+      validate: value =>
+        value.kind !== 'daily' || value.startMinute !== value.endMinute || t('locate.zones.sameTimes'),
     },
   });
 
@@ -47,7 +48,9 @@ export function ZoneForm({ zone }: { zone?: Schema<'Zone'> }): ReactElement {
     showToast(message);
     navigation.goBack();
   };
-  const submitZone = handleSubmit(values => saveZone.submit(values, { onSuccess: () => closeForm(t('common.saved')) }));
+  const submitZone = handleSubmit(values =>
+    saveZone.submit(values, { onSuccess: () => closeForm(t('common.saved')) }),
+  );
 
   return (
     <ScreenLayout
@@ -68,7 +71,13 @@ export function ZoneForm({ zone }: { zone?: Schema<'Zone'> }): ReactElement {
           maxLength={MAX_NAME_LENGTH}
           required
         />
-        <FormTextField control={control} name="building" label={t('locate.zones.building')} maxLength={MAX_NAME_LENGTH} required />
+        <FormTextField
+          control={control}
+          name="building"
+          label={t('locate.zones.building')}
+          maxLength={MAX_NAME_LENGTH}
+          required
+        />
         <RestrictionField
           value={restriction.field.value}
           onChange={restriction.field.onChange}
@@ -93,7 +102,9 @@ export function ZoneForm({ zone }: { zone?: Schema<'Zone'> }): ReactElement {
           confirmLabel={t('common.delete')}
           isDestructive
           mutation={deleteZone}
-          onConfirm={() => deleteZone.submit(zone.id, { onSuccess: () => closeForm(t('locate.zones.deleted')) })}
+          onConfirm={() =>
+            deleteZone.submit(zone.id, { onSuccess: () => closeForm(t('locate.zones.deleted')) })
+          }
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}

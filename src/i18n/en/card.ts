@@ -8,7 +8,8 @@ export const card = {
   noPhysicalCard: 'Pay code only',
   freeze: 'Report lost',
   freezeOffline: 'Your card is not frozen yet. You need a connection to report it lost.',
-  frozenMessage: 'Nobody can pay with this card. Unfreeze it if you find it, or ask the card office for a new one.',
+  frozenMessage:
+    'Nobody can pay with this card. Unfreeze it if you find it, or ask the card office for a new one.',
   unfreeze: 'Unfreeze',
   unfreezeTitle: 'Unfreeze your card',
   unfreezeMessage: 'Confirm it is you. Only unfreeze the card if you have it back.',

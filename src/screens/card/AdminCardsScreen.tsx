@@ -37,10 +37,17 @@ export function AdminCardsScreen(): ReactElement {
         query={query}
         items={query.data}
         header={header}
-        empty={{ icon: 'search', tone: 'green', title: t('common.noMatches'), message: t('common.noMatchesMessage') }}
+        empty={{
+          icon: 'search',
+          tone: 'green',
+          title: t('common.noMatches'),
+          message: t('common.noMatchesMessage'),
+        }}
         getKey={user => user.id}
         getSectionTitle={() => t('card.office.people')}
-        renderItem={user => <UserRow user={user} onPress={() => navigation.navigate('CardHolder', { userId: user.id })} />}
+        renderItem={user => (
+          <UserRow user={user} onPress={() => navigation.navigate('CardHolder', { userId: user.id })} />
+        )}
       />
       {isExporting && <MerchantTotalsSheet onClose={() => setIsExporting(false)} />}
     </ScreenLayout>

@@ -6,7 +6,15 @@ import { CardNumberSheet } from '../../components/card/CardNumberSheet';
 import { CardStatement } from '../../components/card/CardStatement';
 import { CorrectionSheet } from '../../components/card/CorrectionSheet';
 import { TopUpSheet } from '../../components/card/TopUpSheet';
-import { Banner, Button, getVisibleData, QueryFallback, Row, ScreenContent, ScreenLayout } from '../../components/common';
+import {
+  Banner,
+  Button,
+  getVisibleData,
+  QueryFallback,
+  Row,
+  ScreenContent,
+  ScreenLayout,
+} from '../../components/common';
 import { useCardOfUser } from '../../services/card';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
@@ -35,7 +43,13 @@ export function CardHolderScreen({ route }: StaticScreenProps<{ userId: string }
     <>
       <BalanceCard card={card} caption={joinDetails(accountNo, classNames[0] ?? t(`common.roles.${role}`))} />
       <Row align="stretch">
-        <Button compact fill icon="add" label={t('card.office.topUp')} onPress={() => setOpenSheet('topUp')} />
+        <Button
+          compact
+          fill
+          icon="add"
+          label={t('card.office.topUp')}
+          onPress={() => setOpenSheet('topUp')}
+        />
         <Button
           compact
           fill
@@ -51,7 +65,13 @@ export function CardHolderScreen({ route }: StaticScreenProps<{ userId: string }
 
   return (
     <ScreenLayout title={name}>
-      <CardStatement card={card} cardQuery={query} userId={userId} header={header} onCorrect={setTransactionToCorrect} />
+      <CardStatement
+        card={card}
+        cardQuery={query}
+        userId={userId}
+        header={header}
+        onCorrect={setTransactionToCorrect}
+      />
       {openSheet === 'topUp' && <TopUpSheet card={card} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'number' && <CardNumberSheet card={card} onClose={() => setOpenSheet(null)} />}
       {transactionToCorrect && (

@@ -6,7 +6,11 @@ import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 function createFixture({ balanceCents = 10_000, status = 'active' } = {}) {
   const server = createFakeServer();
   const student = server.createUser();
-  server.appendTransaction(student, { kind: 'topUp', amountCents: balanceCents, at: '2027-01-05T02:00:00.000Z' });
+  server.appendTransaction(student, {
+    kind: 'topUp',
+    amountCents: balanceCents,
+    at: '2027-01-05T02:00:00.000Z',
+  });
   server.getCard(student).status = status;
   return { server, student, openCard: () => renderApp(server, student, 'card') };
 }

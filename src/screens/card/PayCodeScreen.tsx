@@ -22,7 +22,10 @@ function PayCodeContent({ query }: { query: ReturnType<typeof usePayCode> }): Re
         tone="blue"
         title={t('card.payCode.frozenTitle')}
         message={t('card.payCode.frozenMessage')}
-        action={{ label: t('card.payCode.openCard'), onPress: () => navigation.navigate('Card', undefined, { pop: true }) }}
+        action={{
+          label: t('card.payCode.openCard'),
+          onPress: () => navigation.navigate('Card', undefined, { pop: true }),
+        }}
       />
     );
   }

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListRow, QueryList, ScreenLayout, SearchField, type StatusViewProps } from '../../components/common';
+import {
+  IconButton,
+  ListRow,
+  QueryList,
+  ScreenLayout,
+  SearchField,
+  type StatusViewProps,
+} from '../../components/common';
 import { formatMinuteOfDay } from '../../components/locate/minuteOfDay';
 import { useZones } from '../../services/zones';
 import type { Schema } from '../../types/api';
@@ -25,7 +32,9 @@ function ZoneRow({ zone }: { zone: Zone }): ReactElement {
         restriction.kind === 'always' && t('locate.zones.restrictions.always'),
         restriction.kind === 'daily' &&
           `${formatMinuteOfDay(restriction.startMinute)} – ${formatMinuteOfDay(restriction.endMinute)}`,
-        terminalCount === 0 ? t('locate.zones.noTerminals') : t('locate.zones.terminals', { count: terminalCount }),
+        terminalCount === 0
+          ? t('locate.zones.noTerminals')
+          : t('locate.zones.terminals', { count: terminalCount }),
       )}
       onPress={() => navigation.navigate('ZoneForm', { zoneId: id })}
     />
@@ -42,10 +51,20 @@ export function AdminZonesScreen(): ReactElement {
     ?.filter(({ name, building }) => `${name} ${building}`.toLowerCase().includes(search))
     .sort((first, second) => Number(isRestricted(second)) - Number(isRestricted(first)));
 
-  const addAction = { icon: 'add', label: t('locate.zones.add'), onPress: () => navigation.navigate('ZoneForm') } as const;
+  const addAction = {
+    icon: 'add',
+    label: t('locate.zones.add'),
+    onPress: () => navigation.navigate('ZoneForm'),
+  } as const;
   const empty: StatusViewProps = search
     ? { icon: 'search', tone: 'blue', title: t('common.noMatches'), message: t('common.noMatchesMessage') }
-    : { icon: 'map', tone: 'blue', title: t('locate.zones.empty'), message: t('locate.zones.emptyMessage'), action: addAction };
+    : {
+        icon: 'map',
+        tone: 'blue',
+        title: t('locate.zones.empty'),
+        message: t('locate.zones.emptyMessage'),
+        action: addAction,
+      };
 
   return (
     <ScreenLayout title={t('locate.zones.title')} actions={<IconButton {...addAction} />}>
@@ -54,12 +73,18 @@ export function AdminZonesScreen(): ReactElement {
         items={zones}
         header={
           query.data?.length !== 0 && (
-            <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('locate.zones.search')} />
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('locate.zones.search')}
+            />
           )
         }
         empty={empty}
         getKey={zone => zone.id}
-        getSectionTitle={zone => (isRestricted(zone) ? t('locate.zones.restricted') : t('locate.zones.unrestricted'))}
+        getSectionTitle={zone =>
+          isRestricted(zone) ? t('locate.zones.restricted') : t('locate.zones.unrestricted')
+        }
         renderItem={zone => <ZoneRow zone={zone} />}
       />
     </ScreenLayout>

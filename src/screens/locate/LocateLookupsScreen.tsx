@@ -16,7 +16,13 @@ export function LocateLookupsScreen(): ReactElement {
       <QueryList
         query={query}
         items={query.data}
-        header={<Banner tone="blue" icon="shield-checkmark-outline" message={t(`locate.lookups.rules.${audience}`)} />}
+        header={
+          <Banner
+            tone="blue"
+            icon="shield-checkmark-outline"
+            message={t(`locate.lookups.rules.${audience}`)}
+          />
+        }
         empty={{
           icon: 'eye-off',
           tone: 'blue',

@@ -17,7 +17,9 @@ function LookupContent({ params }: { params: LocateResultParams }): ReactElement
   return <LookupResultView request={{ userId: params.userId, reason }} />;
 }
 
-export function LocateResultScreen({ route: { params } }: StaticScreenProps<LocateResultParams>): ReactElement {
+export function LocateResultScreen({
+  route: { params },
+}: StaticScreenProps<LocateResultParams>): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenLayout title={t('locate.title')}>

@@ -8,5 +8,9 @@ import { useAccount } from '../../services/account';
 export function LocateScreen(): ReactElement {
   const { t } = useTranslation();
   const isStudent = useAccount().user.role === 'student';
-  return <ScreenLayout title={t('locate.title')}>{isStudent ? <OwnLocationList /> : <StudentSearchList />}</ScreenLayout>;
+  return (
+    <ScreenLayout title={t('locate.title')}>
+      {isStudent ? <OwnLocationList /> : <StudentSearchList />}
+    </ScreenLayout>
+  );
 }

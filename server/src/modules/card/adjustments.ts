@@ -40,7 +40,10 @@ async function applyAdjustment(
   const transaction = await appendTransaction(context, card, adjustment);
   const holder = await getUserSummary(context, card.userId);
   await recordAudit(context, auditAction, holder, { amountCents, note: transaction.note });
-  await notifyUsers(context, [card.userId], { kind: notificationKind, params: { amount: formatAmount(context, amountCents) } });
+  await notifyUsers(context, [card.userId], {
+    kind: notificationKind,
+    params: { amount: formatAmount(context, amountCents) },
+  });
   return getTransaction(context, transaction.id);
 }
 
