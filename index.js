@@ -2,6 +2,8 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeDevice } from './src/device/native';
+import { registerHeadlessTask } from './src/device/native/backgroundFetch';
+import { runHeadlessCatchUp } from './src/services/push/delivery';
 
 const device = createNativeDevice();
 
@@ -10,3 +12,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+registerHeadlessTask(() => runHeadlessCatchUp(device));

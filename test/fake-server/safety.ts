@@ -1,1 +1,9 @@
-export function registerSafetyRoutes(_server) {}
+import { registerAlertRoutes } from './alerts';
+import { registerNotificationRoutes } from './notifications';
+import { registerRollCallRoutes } from './rollCalls';
+
+export function registerSafetyRoutes(server) {
+  registerNotificationRoutes(server);
+  registerAlertRoutes(server);
+  registerRollCallRoutes(server);
+}

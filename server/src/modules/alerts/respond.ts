@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { ApiError, requireRow } from '../../http/errors.ts';
-import { markSubjectRead } from '../notifications/inbox.ts';
+import { markSubjectNotificationsRead } from '../notifications/subjects.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { buildAlertVisibilityCondition } from './queries.ts';
 import type { Alert } from './schemas.ts';
@@ -43,7 +43,7 @@ export function acknowledgeAlert(outerContext: UserContext, alertId: string): Pr
       }
       await publishAlertChange(context, alert);
     }
-    await markSubjectRead(context, alertId);
+    await markSubjectNotificationsRead(context, alertId, ['alertOpened', 'alertEscalated']);
     return getAlert(context, alertId);
   });
 }
@@ -62,7 +62,7 @@ export function resolveAlert(outerContext: UserContext, alertId: string, note: s
       })
       .where(eq(alerts.id, alertId));
     await publishAlertChange(context, alert);
-    await markSubjectRead(context, alertId);
+    await markSubjectNotificationsRead(context, alertId, ['alertOpened', 'alertEscalated']);
     return getAlert(context, alertId);
   });
 }

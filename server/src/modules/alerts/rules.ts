@@ -7,6 +7,9 @@ export const MAX_RESOLUTION_NOTE_LENGTH = 500;
 /** An alert of this priority or higher is escalated when nobody acknowledges it. */
 export const URGENT_PRIORITY = 2;
 
+/** The kind itself is a health or location detail, so its notification does not name it. */
+export const CONFIDENTIAL_KINDS: AlertKind[] = ['fever', 'symptoms', 'restrictedZone'];
+
 /** Lists show higher priorities first. */
 export const ALERT_PRIORITIES: Record<AlertKind, number> = {
   helpRequest: 3,

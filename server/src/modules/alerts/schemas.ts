@@ -7,11 +7,12 @@ import {
   idSchema,
   timestampSchema,
 } from '../../http/schemas.ts';
+import { symptomSchema } from '../health/schemas.ts';
 import { userSummarySchema } from '../users/schemas.ts';
 import { MAX_RESOLUTION_NOTE_LENGTH } from './rules.ts';
 import { ALERT_STATUSES, RESOLUTION_TYPES, type AlertKind } from './tables.ts';
 
-const healthReadingSchema = z.object({ temperatureCelsius: z.number(), symptoms: z.array(z.string()) });
+const healthReadingSchema = z.object({ temperatureCelsius: z.number(), symptoms: z.array(symptomSchema) });
 
 const healthDetailsShape = {
   date: dateSchema,

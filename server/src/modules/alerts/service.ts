@@ -6,7 +6,7 @@ import { publishChange } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { getUserSummary } from '../users/queries.ts';
 import { listAlertRecipientIds, parseAlertDetails } from './queries.ts';
-import { ALERT_PRIORITIES } from './rules.ts';
+import { ALERT_PRIORITIES, CONFIDENTIAL_KINDS } from './rules.ts';
 import type { AlertDetails, AlertDetailsOf } from './schemas.ts';
 import { alertRecipients, alerts, type AlertKind, type AlertRow } from './tables.ts';
 
@@ -56,14 +56,15 @@ export async function publishAlertChange(context: SchoolContext, alert: AlertRow
   if (alert.kind === 'helpRequest') publishChange(context, 'helpRequests', { userIds: [alert.subjectId] });
 }
 
-/** Only a help request names its subject: with any other kind, a name is a health or location detail. */
+/** `context` selects the text in the app. Only a help request names its subject. */
 export async function buildNotificationParams(
   context: SchoolContext,
   alert: AlertRow,
 ): Promise<Record<string, string>> {
-  if (alert.kind !== 'helpRequest') return { alertKind: alert.kind };
+  if (CONFIDENTIAL_KINDS.includes(alert.kind)) return {};
+  if (alert.kind !== 'helpRequest') return { context: alert.kind };
   const { name } = await getUserSummary(context, alert.subjectId);
-  return { alertKind: alert.kind, name };
+  return { context: alert.kind, name };
 }
 
 /**

@@ -3,7 +3,7 @@ import { dateSchema, defineNullable, idSchema, languageSchema, timestampSchema }
 import { TEMPERATURE_LIMITS } from './rules.ts';
 import { SYMPTOMS } from './tables.ts';
 
-const symptomSchema = z.enum(SYMPTOMS).openapi('Symptom');
+export const symptomSchema = z.enum(SYMPTOMS).openapi('Symptom');
 
 export const submitCheckInSchema = z
   .object({

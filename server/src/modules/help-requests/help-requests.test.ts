@@ -51,7 +51,7 @@ test('the note is not in the notification', async () => {
   const { school, student, teacher } = await createSafetyFixture();
   await requestHelp(student, { note: 'Behind the gym' });
   const [notification] = await school.listNotifications(teacher);
-  expect(notification.params).toEqual({ alertKind: 'helpRequest', name: student.name });
+  expect(notification.params).toEqual({ context: 'helpRequest', name: student.name });
 });
 
 test('a position added later keeps the note', async () => {

@@ -7,7 +7,6 @@ import {
   currentHelpRequestSchema,
   helpRequestSchema,
   helpRequestUpdateSchema,
-  MAX_NOTE_LENGTH,
 } from './schemas.ts';
 import { createHelpRequest, updateHelpRequest, withdrawHelpRequest } from './service.ts';
 
@@ -32,7 +31,6 @@ export const helpRequestRoutes = [
     response: currentHelpRequestSchema,
     handler: async context => ({
       helpRequest: await findCurrentHelpRequest(context),
-      maxNoteLength: MAX_NOTE_LENGTH,
     }),
   }),
   defineRoute({

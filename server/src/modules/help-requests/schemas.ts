@@ -8,7 +8,7 @@ import {
 } from '../../http/schemas.ts';
 import { acknowledgementSchema, resolutionSchema } from '../alerts/schemas.ts';
 
-export const MAX_NOTE_LENGTH = 200;
+const MAX_NOTE_LENGTH = 200;
 
 export const helpRequestUpdateSchema = z.object({
   note: defineTextSchema(MAX_NOTE_LENGTH).optional(),
@@ -42,5 +42,4 @@ export const currentHelpRequestSchema = z.object({
   helpRequest: defineNullable(helpRequestSchema).describe(
     'The unresolved request, or else one that staff resolved in the last 30 minutes.',
   ),
-  maxNoteLength: z.number().int(),
 });

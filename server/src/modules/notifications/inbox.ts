@@ -38,15 +38,6 @@ export function markAllNotificationsRead(context: UserContext): Promise<void> {
   return markMatchingRead(context);
 }
 
-/** Marks the caller's notifications about `subjectId` as read. Call it when the caller acts on the subject. */
-export function markSubjectRead(context: UserContext, subjectId: string): Promise<void> {
-  const notificationIds = context.db
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(eq(notifications.subjectId, subjectId));
-  return markMatchingRead(context, inArray(notificationRecipients.notificationId, notificationIds));
-}
-
 export async function purgeNotifications(context: SchoolContext): Promise<void> {
   const expiredIds = context.db
     .select({ id: notifications.id })

@@ -5,7 +5,7 @@ import { publishChange } from '../../realtime/events.ts';
 import { listClassTeacherIds } from '../classes/queries.ts';
 import { listDormManagerIds } from '../dorm/queries.ts';
 import { openHelpRequest } from '../help-requests/service.ts';
-import { markSubjectRead } from '../notifications/inbox.ts';
+import { markSubjectNotificationsRead } from '../notifications/subjects.ts';
 import { buildEntryScopeCondition, getRollCallRow } from './queries.ts';
 import { getEntry } from './report.ts';
 import type { MarkEntryInput, RollCallEntry } from './schemas.ts';
@@ -72,7 +72,7 @@ export function answerRollCall(outerContext: UserContext, rollCallId: string, an
       receivedAt: entry.receivedAt ?? context.now,
       ...(setsStatus && { status: answer, statusChangedAt: context.now, markedById: null }),
     });
-    await markSubjectRead(context, rollCallId);
+    await markSubjectNotificationsRead(context, rollCallId, ['rollCallPrompt']);
   });
 }
 

@@ -106,7 +106,7 @@ export function startRollCall(outerContext: UserContext, input: StartRollCallInp
     const studentIds = await insertEntries(context, rollCall);
     if (studentIds.length === 0) throw new ApiError('ROLL_CALL_EMPTY', 'The scope has no active student');
 
-    const notification = { subjectId: rollCall.id, params: { rollCallKind: kind } };
+    const notification = { subjectId: rollCall.id, params: { context: kind } };
     await notifyUsers(context, studentIds, { ...notification, kind: 'rollCallPrompt' });
     const staffIds = await listStaffIds(context, rollCall.id);
     await notifyUsers(context, staffIds, { ...notification, kind: 'rollCallStarted' });

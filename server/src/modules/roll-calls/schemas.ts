@@ -85,11 +85,13 @@ export const activeRollCallSchema = z
   .openapi('ActiveRollCall');
 export type ActiveRollCall = z.output<typeof activeRollCallSchema>;
 
-export const rollCallOptionsSchema = z.object({
-  studentCount: countSchema,
-  buildings: z.array(z.object({ id: idSchema, name: z.string(), studentCount: countSchema })),
-  maxMessageLength: countSchema,
-});
+export const rollCallOptionsSchema = z
+  .object({
+    studentCount: countSchema,
+    buildings: z.array(z.object({ id: idSchema, name: z.string(), studentCount: countSchema })),
+    maxMessageLength: countSchema,
+  })
+  .openapi('RollCallOptions');
 export type RollCallOptions = z.output<typeof rollCallOptionsSchema>;
 
 export const startRollCallSchema = z.object({
