@@ -1,0 +1,1 @@
+export const SIMULATOR_PORT = 8084;
