@@ -4,7 +4,13 @@ import { expect, scanPayload, test } from './support/terminals';
 const CHECK_IN_TIME = '2027-03-01T17:55+08:00';
 
 async function bookRoom(studentApi, room) {
-  const request = { idempotencyKey: randomUUID(), roomId: room.id, date: '2027-03-01', startSlot: 22, endSlot: 24 };
+  const request = {
+    idempotencyKey: randomUUID(),
+    roomId: room.id,
+    date: '2027-03-01',
+    startSlot: 22,
+    endSlot: 24,
+  };
   return (await studentApi.post('/bookings', request)).body;
 }
 
@@ -33,7 +39,13 @@ test('a student books a room, scans its door, and completes the booking', async 
   await expect(page.getByText('Completed', { exact: true })).toBeVisible();
 });
 
-test('a student unlocks the door by tapping near it', async ({ campus, openApp, setClock, signInToApi, simulator }) => {
+test('a student unlocks the door by tapping near it', async ({
+  campus,
+  openApp,
+  setClock,
+  signInToApi,
+  simulator,
+}) => {
   await simulator.startTerminal(campus.terminals.door);
   await bookRoom(await signInToApi(campus.student), campus.rooms.P1);
   await setClock(CHECK_IN_TIME);
@@ -44,7 +56,13 @@ test('a student unlocks the door by tapping near it', async ({ campus, openApp, 
   await expect(page.getByRole('heading', { name: 'Door unlocked' })).toBeVisible();
 });
 
-test('a door that has lost power checks nobody in', async ({ campus, openApp, setClock, signInToApi, simulator }) => {
+test('a door that has lost power checks nobody in', async ({
+  campus,
+  openApp,
+  setClock,
+  signInToApi,
+  simulator,
+}) => {
   const { door } = campus.terminals;
   const studentApi = await signInToApi(campus.student);
   const booking = await bookRoom(studentApi, campus.rooms.P1);

@@ -58,7 +58,11 @@ test('a phone terminal hides its code while offline and reconnects by itself', a
   await expect(code).toBeVisible();
 });
 
-test('a phone terminal returns to sign-in when its key is replaced', async ({ campus, openApp, signInToApi }) => {
+test('a phone terminal returns to sign-in when its key is replaced', async ({
+  campus,
+  openApp,
+  signInToApi,
+}) => {
   const adminApi = await signInToApi(campus.admin);
   const page = await openApp(null, '/terminal-pairing');
   await pairPage(page, adminApi, campus.terminals.door.id);
@@ -71,11 +75,15 @@ test('a phone terminal returns to sign-in when its key is replaced', async ({ ca
 test('a phone at a counter charges a pay code', async ({ campus, openApp, signInToApi }) => {
   const adminApi = await signInToApi(campus.admin);
   const studentApi = await signInToApi(campus.student);
-  await adminApi.post(`/cards/${campus.student.id}/top-ups`, { idempotencyKey: randomUUID(), amountCents: 2000 });
+  await adminApi.post(`/cards/${campus.student.id}/top-ups`, {
+    idempotencyKey: randomUUID(),
+    amountCents: 2000,
+  });
   const page = await openApp(null, '/terminal-pairing');
   await pairPage(page, adminApi, campus.terminals.payment.id);
 
-  for (const name of ['1', '4', 'Decimal point', '5']) await page.getByRole('button', { name, exact: true }).click();
+  for (const name of ['1', '4', 'Decimal point', '5'])
+    await page.getByRole('button', { name, exact: true }).click();
   await page.getByRole('button', { name: 'Charge ¥14.50' }).click();
   await scanPayload(page, (await studentApi.post('/card/pay-codes')).body.code);
 

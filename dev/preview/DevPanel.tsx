@@ -62,7 +62,7 @@ export function DevPanel({ apiUrl }: { apiUrl: string }): ReactElement {
         </button>
         <button onClick={() => setClock(null)}>Return to real time</button>
       </fieldset>
-      <TerminalPanel apiUrl={apiUrl} />
+      <TerminalPanel />
     </>
   );
 }

@@ -17,7 +17,9 @@ function SpendForm({ tills }: { tills: SimulatedTerminal[] }): ReactElement {
   async function submitSpend(event: FormEvent<HTMLFormElement>): Promise<void> {
     event.preventDefault();
     const fields = new FormData(event.currentTarget, (event.nativeEvent as SubmitEvent).submitter);
-    const payer = fields.has('usePayCode') ? { payCode: getLastShownCode() } : { cardNo: fields.get('cardNo') };
+    const payer = fields.has('usePayCode')
+      ? { payCode: getLastShownCode() }
+      : { cardNo: fields.get('cardNo') };
     const amountCents = Math.round(Number(fields.get('amount')) * 100);
     const response = await operateTerminal(String(fields.get('tillId')), 'spend', { ...payer, amountCents });
     setOutcome(response.ok ? 'Paid' : await response.text());
@@ -54,7 +56,10 @@ export function TerminalPanel(): ReactElement | null {
         <legend>Terminals</legend>
         <label>
           Nearest beacon{' '}
-          <select defaultValue={getNearbyTerminalName()} onChange={event => setNearbyTerminalName(event.target.value)}>
+          <select
+            defaultValue={getNearbyTerminalName()}
+            onChange={event => setNearbyTerminalName(event.target.value)}
+          >
             <option>None</option>
             {terminals.map(terminal => (
               <option key={terminal.id}>{terminal.name}</option>

@@ -2,8 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import concurrently from 'concurrently';
+import { SIMULATOR_PORT } from '../simulator/address';
 
-const PORTS = { server: 3000, Metro: 8081, preview: 8082 };
+const PORTS = { server: 3000, Metro: 8081, preview: 8082, simulator: SIMULATOR_PORT };
 
 function exitWithMessage(message: string): never {
   console.error(message);
@@ -39,6 +40,11 @@ async function main(): Promise<void> {
       { name: 'server', command: 'npm run --silent dev', cwd: 'server', env: { PORT: String(PORTS.server) } },
       { name: 'metro', command: `react-native start --no-interactive --port ${PORTS.Metro}` },
       { name: 'preview', command: `metro serve --config dev/metro.config.js --port ${PORTS.preview}` },
+      {
+        name: 'simulator',
+        command: 'tsx dev/simulator/main.ts',
+        env: { API_URL: `http://localhost:${PORTS.server}` },
+      },
     ],
     { prefix: 'name', killOthersOn: ['failure', 'success'] },
   );

@@ -52,6 +52,7 @@ export function createSimulator(apiUrl: string) {
   return {
     setPowered,
     addTerminal({ id, name, type, key }: TerminalSettings): void {
+      instances.get(id)?.stop?.();
       const state = { id, name, type, isPowered: false, heartbeat: null, unlockCount: 0 };
       instances.set(id, { state, client: createTerminalClient(connection, { terminalId: id, key }) });
       setPowered(id, true);

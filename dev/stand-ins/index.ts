@@ -13,7 +13,15 @@ import { links } from './links';
 import { notifications } from './notifications';
 import { createPreviewPermission } from './permission';
 import { pickers } from './pickers';
+import { recordShownCode } from './simulatorLink';
 import { createBrowserStorage } from './storage';
+
+async function sendRequest(request: Request): Promise<Response> {
+  if (isPreviewOffline()) throw new TypeError('Network request failed');
+  const response = await fetch(request);
+  await recordShownCode(request, response);
+  return response;
+}
 
 export function createPreviewDevice(apiUrl: string): Device {
   return {
@@ -21,8 +29,7 @@ export function createPreviewDevice(apiUrl: string): Device {
     appVersion: version,
     deviceName: 'Browser preview',
     locale: navigator.language,
-    fetch: request =>
-      isPreviewOffline() ? Promise.reject(new TypeError('Network request failed')) : fetch(request),
+    fetch: sendRequest,
     createSocket: io,
     keyValueStorage: createBrowserStorage('storage.'),
     secureStorage: createBrowserStorage('keychain.'),

@@ -31,7 +31,10 @@ export function useSimulatedTerminals(): SimulatedTerminal[] {
 }
 
 export function operateTerminal(id: string, action: 'power' | 'spend', body: object): Promise<Response> {
-  return fetch(`${getSimulatorUrl()}/terminals/${id}/${action}`, { method: 'POST', body: JSON.stringify(body) });
+  return fetch(`${getSimulatorUrl()}/terminals/${id}/${action}`, {
+    method: 'POST',
+    body: JSON.stringify(body),
+  });
 }
 
 /** The name of the terminal whose beacon the phone receives. */

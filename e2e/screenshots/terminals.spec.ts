@@ -16,7 +16,12 @@ const getHeading = (page, name) => page.getByRole('heading', { name });
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 test('check-in', async ({ campus, openApp, setClock, signInToApi, simulator }) => {
-  const request = { idempotencyKey: 'booking', roomId: campus.rooms.P1.id, date: '2027-03-01', startSlot: 22 };
+  const request = {
+    idempotencyKey: 'booking',
+    roomId: campus.rooms.P1.id,
+    date: '2027-03-01',
+    startSlot: 22,
+  };
   await (await signInToApi(campus.student)).post('/bookings', { ...request, endSlot: 24 });
   await setClock('2027-03-01T17:53+08:00');
   const { door, dorm } = campus.terminals;

@@ -110,7 +110,9 @@ export function registerTerminalsRoutes(server) {
   });
   server.route('GET', '/terminals/:id', ({ params }) => getTerminal(params.id).view);
   server.route('GET', '/terminals/options', () => options);
-  server.route('POST', '/terminals', ({ body }) => toCredentials(server.createTerminal({ view: toViewFields(body) })));
+  server.route('POST', '/terminals', ({ body }) =>
+    toCredentials(server.createTerminal({ view: toViewFields(body) })),
+  );
   server.route('PUT', '/terminals/:id', ({ params, body }) =>
     Object.assign(getTerminal(params.id).view, toViewFields(body)),
   );

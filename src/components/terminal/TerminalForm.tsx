@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +34,7 @@ interface TerminalFieldsProps {
 
 function TerminalFields({ control, options, terminalId }: TerminalFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const type = useWatch({ control, name: 'type' });
   const locationOptions = [
     { value: NO_LOCATION, label: t('terminals.form.noLocation') },
@@ -84,7 +85,12 @@ function TerminalFields({ control, options, terminalId }: TerminalFieldsProps): 
         )}
       />
       {options.zones.length === 0 && (
-        <Banner tone="blue" icon="map-outline" message={t('terminals.form.noZones')} />
+        <Banner
+          tone="blue"
+          icon="map-outline"
+          message={t('terminals.form.noZones')}
+          onPress={() => navigation.navigate('AdminZones')}
+        />
       )}
       {type === 'posMachine' ? (
         <FormTextField

@@ -29,7 +29,10 @@ describe('scanning', () => {
   test.each([
     ['Door unlocked', {}],
     ['Checked in', { isDoorUnlocked: false }],
-    ['Checked in for tonight', { kind: 'dorm', buildingName: 'Maple Hall', checkedInAt: '2027-03-01T13:00:00Z' }],
+    [
+      'Checked in for tonight',
+      { kind: 'dorm', buildingName: 'Maple Hall', checkedInAt: '2027-03-01T13:00:00Z' },
+    ],
   ])('shows the result "%s"', async (title, scanResult) => {
     const { terminal, openCheckIn } = await createFixture(scanResult);
     openCheckIn('scan');
@@ -112,7 +115,10 @@ describe('tapping near the beacon', () => {
     const { server, terminal, device, openCheckIn, refuseScan } = await createFixture();
     const otherTerminal = server.createTerminal();
     refuseScan(otherTerminal.number, 409, 'BOOKING_WRONG_ROOM');
-    device.beaconScanner.scan.mockResolvedValue({ status: 'found', beacons: [otherTerminal, terminal].map(toBeacon) });
+    device.beaconScanner.scan.mockResolvedValue({
+      status: 'found',
+      beacons: [otherTerminal, terminal].map(toBeacon),
+    });
     openCheckIn('beacon');
     expect(await screen.findByText('Door unlocked')).toBeOnTheScreen();
   });

@@ -43,7 +43,9 @@ describe('pairing', () => {
 
 describe('at a room', () => {
   test("shows the room's status in the school's timezone", async () => {
-    await launchTerminal({ roomStatus: { roomName: 'P1', state: 'reserved', until: '2027-03-01T11:00:00Z' } });
+    await launchTerminal({
+      roomStatus: { roomName: 'P1', state: 'reserved', until: '2027-03-01T11:00:00Z' },
+    });
     expect(await screen.findByText('Booked until 19:00')).toBeOnTheScreen();
   });
 
@@ -94,7 +96,12 @@ describe('at a counter', () => {
     const recordSpend = ({ body }) => {
       const refusal = outcomes[requestBodies.push(body) - 1];
       if (refusal) throw refusal;
-      return { transactionId: 'id', amountCents: body.amountCents, balanceCents: 0, at: server.now.toISOString() };
+      return {
+        transactionId: 'id',
+        amountCents: body.amountCents,
+        balanceCents: 0,
+        at: server.now.toISOString(),
+      };
     };
     server.route('POST', '/terminals/:id/spend', recordSpend, { isPublic: true });
     await pressKeys('1', '4', 'Decimal point', '5', 'Charge ¥14.50');
