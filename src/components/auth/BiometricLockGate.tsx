@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 import { useIsBiometricUnlockEnabled } from '../../services/biometrics';
 import { Column, Logo } from '../common';
@@ -6,6 +6,9 @@ import { AuthLayout } from './AuthLayout';
 import { LockView } from './LockView';
 
 const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
+
+/** True while the app is hidden. A native modal draws above the cover, so it must hide itself. */
+export const LockCoverContext = createContext(false);
 
 /**
  * While biometric unlock is on, hides the app at launch and after a timeout in the background.
@@ -44,7 +47,7 @@ export function BiometricLockGate({ children }: PropsWithChildren): ReactElement
   return (
     <View style={styles.fill}>
       <View aria-hidden={isCovered} style={styles.fill}>
-        {lock !== 'launch' && children}
+        <LockCoverContext value={isCovered}>{lock !== 'launch' && children}</LockCoverContext>
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>

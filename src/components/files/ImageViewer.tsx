@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../device/DeviceContext';
 import type { LocalFile } from '../../device/files';
 import { fixedColors, spacing } from '../../theme';
+import { LockCoverContext } from '../auth/BiometricLockGate';
 import { IconButton, Row, Text } from '../common';
 
 const MAX_SCALE = 5;
@@ -62,8 +63,9 @@ export function ImageViewer({ file, onClose }: { file: LocalFile; onClose(): voi
   const { t } = useTranslation();
   const { fileViewer } = useDevice();
   const insets = useSafeAreaInsets();
+  const isAppCovered = useContext(LockCoverContext);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal visible={!isAppCovered} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* A modal is a separate native window, so it needs its own gesture root. */}
       <GestureHandlerRootView style={styles.viewer}>
         <StatusBar barStyle="light-content" />

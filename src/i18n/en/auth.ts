@@ -8,7 +8,6 @@ export const auth = {
   lockedCountdown: 'Too many wrong passwords. Try again in {{countdown}}.',
   forgotPassword: 'Forgot password?',
   haveActivationCode: 'I have an activation code',
-  setUpTerminal: 'Set up a terminal',
   newPassword: 'New password',
   newPasswordHint: 'At least {{minLength}} characters.',
   newPasswordTooShort: 'Use at least {{minLength}} characters.',

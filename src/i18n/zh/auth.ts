@@ -10,7 +10,6 @@ export const auth: typeof english = {
   lockedCountdown: '密码错误次数过多，请在 {{countdown}} 后重试。',
   forgotPassword: '忘记密码？',
   haveActivationCode: '我有激活码',
-  setUpTerminal: '设置终端',
   newPassword: '新密码',
   newPasswordHint: '至少 {{minLength}} 个字符。',
   newPasswordTooShort: '请至少输入 {{minLength}} 个字符。',

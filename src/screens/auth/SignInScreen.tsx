@@ -9,7 +9,7 @@ import {
   CurrentPasswordField,
   SchoolCodeField,
 } from '../../components/auth/credentialFields';
-import { Banner, Button, Column, ErrorBanner, Logo, Text } from '../../components/common';
+import { Banner, Button, Column, ErrorBanner, Logo, Row, Text } from '../../components/common';
 import { getCurrentLanguage, LANGUAGE_NAMES } from '../../i18n';
 import { useSignIn } from '../../services/account';
 import { ApiError } from '../../services/api/errors';
@@ -67,12 +67,14 @@ export function SignInScreen(): ReactElement {
         label={t('auth.haveActivationCode')}
         onPress={() => openScreen('Activation')}
       />
+<Row gap="xs" justify="space-between" wrap>
       <Button
         variant="link"
         icon="language"
         label={Object.values(LANGUAGE_NAMES).join(' · ')}
         onPress={() => dispatch(updatePreferences({ language: getCurrentLanguage() === 'en' ? 'zh' : 'en' }))}
       />
+<Button variant="link" label={t('terminals.pairing.title')} onPress={() => navigation.navigate('TerminalPairing')} /></Row>
     </AuthLayout>
   );
 }
