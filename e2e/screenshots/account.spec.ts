@@ -32,7 +32,7 @@ test('me and biometric unlock', async ({ demo, openApp }) => {
   await page.getByRole('button', { name: 'Turn on' }).click();
   await expect(page.getByRole('switch', { name: 'Biometric unlock' })).toBeChecked();
 
-  await page.evaluate(() => localStorage.setItem('preview.biometrics', 'cancelled'));
+  await page.evaluate(() => sessionStorage.setItem('preview.biometrics', 'cancelled'));
   await page.reload();
   await expect(page.getByText('Campanile is locked')).toBeVisible();
   await captureScreen(page, 'auth-locked');

@@ -15,7 +15,12 @@ function registerClassRoutes(server) {
   const toDetail = (schoolClass): Schema<'ClassDetail'> => {
     const students = server.findUsers({ classId: schoolClass.id, role: 'student' });
     const notActivatedCount = students.filter(student => student.status === 'notActivated').length;
-    return { ...schoolClass, studentCount: students.length, notActivatedCount, canDelete: students.length === 0 };
+    return {
+      ...schoolClass,
+      studentCount: students.length,
+      notActivatedCount,
+      canDelete: students.length === 0,
+    };
   };
 
   server.route('GET', '/classes', () => ({ items: server.classes }));
@@ -24,7 +29,9 @@ function registerClassRoutes(server) {
     if (!getClass(params.id)) throw new Refusal(404, 'NOT_FOUND');
     return toDetail(getClass(params.id));
   });
-  server.route('PUT', '/admin/classes/:id', ({ params, body }) => toDetail(Object.assign(getClass(params.id), body)));
+  server.route('PUT', '/admin/classes/:id', ({ params, body }) =>
+    toDetail(Object.assign(getClass(params.id), body)),
+  );
   server.route('DELETE', '/admin/classes/:id', ({ params }) => {
     server.classes = server.classes.filter(({ id }) => id !== params.id);
   });

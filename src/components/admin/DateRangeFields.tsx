@@ -18,12 +18,26 @@ export function DateRangeFields({ value, onChange, minimumDate }: DateRangeField
   const { getSchoolDate, getSchoolInstant } = useFormatters();
   const { startDate, endDate } = value;
   const minimumInstant = minimumDate ? getSchoolInstant(minimumDate, 0) : undefined;
-  const changeStartDate = (date: string): void => onChange({ startDate: date, endDate: date > endDate ? date : endDate });
-  const changeEndDate = (date: string): void => onChange({ startDate: date < startDate ? date : startDate, endDate: date });
+  const changeStartDate = (date: string): void =>
+    onChange({ startDate: date, endDate: date > endDate ? date : endDate });
+  const changeEndDate = (date: string): void =>
+    onChange({ startDate: date < startDate ? date : startDate, endDate: date });
   return (
     <>
-      <DateTimeInput mode="date" label={t('admin.firstDay')} value={getSchoolInstant(startDate, NOON_MINUTE)} minimumDate={minimumInstant} onChange={instant => changeStartDate(getSchoolDate(instant))} />
-      <DateTimeInput mode="date" label={t('admin.lastDay')} value={getSchoolInstant(endDate, NOON_MINUTE)} minimumDate={minimumInstant} onChange={instant => changeEndDate(getSchoolDate(instant))} />
+      <DateTimeInput
+        mode="date"
+        label={t('admin.firstDay')}
+        value={getSchoolInstant(startDate, NOON_MINUTE)}
+        minimumDate={minimumInstant}
+        onChange={instant => changeStartDate(getSchoolDate(instant))}
+      />
+      <DateTimeInput
+        mode="date"
+        label={t('admin.lastDay')}
+        value={getSchoolInstant(endDate, NOON_MINUTE)}
+        minimumDate={minimumInstant}
+        onChange={instant => changeEndDate(getSchoolDate(instant))}
+      />
     </>
   );
 }

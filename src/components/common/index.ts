@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
 export * from './DateStrip';
+export * from './DateTimeInput';
 export * from './ErrorBoundary';
 export * from './Icon';
 export * from './List';

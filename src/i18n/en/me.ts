@@ -1,6 +1,5 @@
 export const me = {
   privacy: 'Privacy and security',
-  locateLookups: 'Who viewed my location',
   biometrics: {
     title: 'Biometric unlock',
     noSensor: 'Set up a face or fingerprint in your phone’s settings first',
@@ -28,7 +27,6 @@ export const me = {
     revokeMessage: 'That device will need your password to sign in again.',
   },
   notifications: 'Notifications',
-  notificationsOn: 'On',
   notificationsMuted: '{{total}} muted',
   version: 'Campanile {{version}}',
   settings: 'Settings',

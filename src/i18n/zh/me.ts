@@ -2,7 +2,6 @@ import type { me as english } from '../en/me';
 
 export const me: typeof english = {
   privacy: '隐私与安全',
-  locateLookups: '谁查看过我的位置',
   biometrics: {
     title: '生物识别解锁',
     noSensor: '请先在手机设置中录入面容或指纹',
@@ -29,7 +28,6 @@ export const me: typeof english = {
     revokeMessage: '该设备需要重新输入密码才能登录。',
   },
   notifications: '通知',
-  notificationsOn: '已开启',
   notificationsMuted: '已关闭 {{total}} 项',
   version: 'Campanile {{version}}',
   settings: '设置',

@@ -82,7 +82,11 @@ test('deleting a class returns to the list', async () => {
 test("a class's activation codes open in the share sheet", async () => {
   const { fileViewer } = await issueClassCodes({ shareStatus: 'shared' });
 
-  await waitFor(() => expect(fileViewer.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'Activation codes Class 10A.xlsx' })));
+  await waitFor(() =>
+    expect(fileViewer.share).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Activation codes Class 10A.xlsx' }),
+    ),
+  );
 });
 
 test('the codes can be shared again, without a reissue, after the share sheet is cancelled', async () => {

@@ -16,6 +16,7 @@ import {
   ScreenLayout,
   Sheet,
   showToast,
+  Text,
 } from '../../components/common';
 import { useClosurePreview, useCreateClosure } from '../../services/adminSchool';
 import type { RequestBody } from '../../types/api';
@@ -38,8 +39,12 @@ function ReviewSheet(props: { closure: ClosureInput; onCreated(): void; onClose(
     >
       {preview.data ? (
         <>
-          <AffectedBookingList {...preview.data} />
-<ErrorBanner error={creation.error} />
+          {affectedCount > 0 ? (
+            <AffectedBookingList {...preview.data} />
+          ) : (
+            <Text color="muted">{t('admin.closures.noneAffected')}</Text>
+          )}
+          <ErrorBanner error={creation.error} />
           <Button
             variant={affectedCount > 0 ? 'danger' : 'primary'}
             label={t('admin.closures.confirm')}

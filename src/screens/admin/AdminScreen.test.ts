@@ -2,7 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../../test/fake-server';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
-test.each(['People', 'Classes', 'Import roster', 'Password requests', 'Rooms', 'Zones', 'Dorms', 'Terminals', 'Audit log'])('opens %s', async title => {
+test.each([
+  'People',
+  'Classes',
+  'Import roster',
+  'Password requests',
+  'Rooms',
+  'Zones',
+  'Dorms',
+  'Terminals',
+  'Audit log',
+])('opens %s', async title => {
   const server = createFakeServer();
   await renderApp(server, server.createUser('admin'), 'admin');
   await pressControl(new RegExp(`^${title}`));

@@ -7,7 +7,11 @@ function createFixture(studentOverrides = {}) {
   const server = createFakeServer();
   server.createClass({ name: 'Class 10A' });
   const admin = server.createUser('admin', { name: 'Gao Lan', classNames: [] });
-  const student = server.createUser('student', { name: 'Lin Yue', phoneMasked: '138 **** 0142', ...studentOverrides });
+  const student = server.createUser('student', {
+    name: 'Lin Yue',
+    phoneMasked: '138 **** 0142',
+    ...studentOverrides,
+  });
   const openScreen = link => renderApp(server, admin, link);
   const openStudent = () => openScreen(`admin-user-detail?userId=${student.id}`);
   const openStudentForm = () => openScreen(`admin-user-form?userId=${student.id}`);
@@ -114,7 +118,10 @@ test('the last administrator cannot be disabled', async () => {
 });
 
 test('a locked account can be unlocked', async () => {
-  const { student, openStudent } = createFixture({ status: 'locked', lockedUntil: '2027-03-01T01:15:00.000Z' });
+  const { student, openStudent } = createFixture({
+    status: 'locked',
+    lockedUntil: '2027-03-01T01:15:00.000Z',
+  });
   await openStudent();
   await pressControl(/Locked until 09:15/);
   await pressControl('Unlock account');

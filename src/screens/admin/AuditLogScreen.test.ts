@@ -20,10 +20,26 @@ async function waitForOnlyLookup() {
 
 test.each([
   [LOOKUP, 'Chen Wei · Missing from class By Gao Lan'],
-  [{ action: 'userRoleChanged', subjectName: 'Sun Rui', details: { previousRole: 'teacher', role: 'admin' } }, 'Sun Rui · Teacher → Administrator By Gao Lan'],
-  [{ action: 'userUpdated', subjectName: 'Lin Yue', details: { changedFields: 'accountNo,phone' } }, 'Lin Yue · ID, phone number By Gao Lan'],
-  [{ action: 'cardToppedUp', subjectName: 'Lin Yue', details: { amountCents: 20000, note: null } }, 'Lin Yue · +¥200.00 By Gao Lan'],
-  [{ action: 'schoolCreated', subjectName: 'Hillside', actorName: null }, 'Hillside From the server’s command line'],
+  [
+    {
+      action: 'userRoleChanged',
+      subjectName: 'Sun Rui',
+      details: { previousRole: 'teacher', role: 'admin' },
+    },
+    'Sun Rui · Teacher → Administrator By Gao Lan',
+  ],
+  [
+    { action: 'userUpdated', subjectName: 'Lin Yue', details: { changedFields: 'accountNo,phone' } },
+    'Lin Yue · ID, phone number By Gao Lan',
+  ],
+  [
+    { action: 'cardToppedUp', subjectName: 'Lin Yue', details: { amountCents: 20000, note: null } },
+    'Lin Yue · +¥200.00 By Gao Lan',
+  ],
+  [
+    { action: 'schoolCreated', subjectName: 'Hillside', actorName: null },
+    'Hillside From the server’s command line',
+  ],
 ])('describes $action', async (entry, expectedText) => {
   await openAuditLog(entry);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

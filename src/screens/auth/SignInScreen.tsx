@@ -67,14 +67,21 @@ export function SignInScreen(): ReactElement {
         label={t('auth.haveActivationCode')}
         onPress={() => openScreen('Activation')}
       />
-<Row gap="xs" justify="space-between" wrap>
-      <Button
-        variant="link"
-        icon="language"
-        label={Object.values(LANGUAGE_NAMES).join(' · ')}
-        onPress={() => dispatch(updatePreferences({ language: getCurrentLanguage() === 'en' ? 'zh' : 'en' }))}
-      />
-<Button variant="link" label={t('terminals.pairing.title')} onPress={() => navigation.navigate('TerminalPairing')} /></Row>
+      <Row gap="xs" justify="space-between" wrap>
+        <Button
+          variant="link"
+          icon="language"
+          label={Object.values(LANGUAGE_NAMES).join(' · ')}
+          onPress={() =>
+            dispatch(updatePreferences({ language: getCurrentLanguage() === 'en' ? 'zh' : 'en' }))
+          }
+        />
+        <Button
+          variant="link"
+          label={t('terminals.pairing.title')}
+          onPress={() => navigation.navigate('TerminalPairing')}
+        />
+      </Row>
     </AuthLayout>
   );
 }

@@ -43,7 +43,10 @@ test('a wrong password leaves biometric unlock off', async () => {
   await submitEnrolment('wrong');
 
   await screen.findByText('That password is not right.');
-  expect(screen.getByLabelText('Biometric unlock', { includeHiddenElements: true })).toHaveProp('value', false);
+  expect(screen.getByLabelText('Biometric unlock', { includeHiddenElements: true })).toHaveProp(
+    'value',
+    false,
+  );
 });
 
 test('turning biometric unlock off removes the key from the phone and the server', async () => {

@@ -32,6 +32,7 @@ export function MeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const signOut = useSignOut();
   const appearance = useAppSelector(state => state.preferences.appearance);
+  const mutedCount = useAppSelector(state => state.preferences.mutedCategories.length);
   const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | 'signOut' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -41,6 +42,12 @@ export function MeScreen(): ReactElement {
         <ProfileCard user={user} />
         <SectionHeader title={t('me.privacy')} />
         <ListGroup>
+          <ListRow
+            icon="eye"
+            tone="blue"
+            title={t('locate.lookups.title')}
+            onPress={() => navigation.navigate('LocateLookups')}
+          />
           <BiometricUnlockRow />
           <ListRow
             icon="key"
@@ -51,6 +58,13 @@ export function MeScreen(): ReactElement {
         </ListGroup>
         <SectionHeader title={t('me.settings')} />
         <ListGroup>
+          <ListRow
+            icon="notifications"
+            tone="red"
+            title={t('me.notifications')}
+            value={mutedCount > 0 ? t('me.notificationsMuted', { total: mutedCount }) : undefined}
+            onPress={() => navigation.navigate('NotificationPreferences')}
+          />
           <ListRow
             icon="language"
             tone="violet"
