@@ -6,6 +6,9 @@ const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
+  /** Without it, no metrics are collected. */
+  METRICS_PORT: portSchema.optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).max(200).default(16),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

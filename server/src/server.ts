@@ -1,14 +1,22 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createAdaptorServer } from '@hono/node-server';
+import { getRequestListener } from '@hono/node-server';
 import type { Config } from './config.ts';
 import type { Clock } from './context.ts';
-import { createDatabase, createPool } from './db/client.ts';
+import { createDatabase } from './db/client.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { createPool } from './db/pool.ts';
 import { createApp, type AppDependencies } from './http/app.ts';
 import { startJobWorker } from './jobs/worker.ts';
 import { createLogger } from './logger.ts';
+import { startMetricsServer } from './metrics.ts';
 import { createEventPublisher, createSocketServer } from './realtime/socket-server.ts';
+
+const SOCKET_POOL_SIZE = 4;
+/** Longer than a reverse proxy's idle timeout, so that the proxy is the side that closes a connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
+const DRAIN_INTERVAL_MS = 50;
 
 export interface ServerOptions {
   config: Config;
@@ -22,6 +30,7 @@ export interface ServerOptions {
 export interface RunningServer {
   port: number;
   dependencies: AppDependencies;
+  /** Stops accepting connections, and resolves once the requests and jobs in flight have finished. */
   stop(): Promise<void>;
 }
 
@@ -31,12 +40,25 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await migrateDatabase(config.DATABASE_URL);
 
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const socketPool = createPool(config.DATABASE_URL, SOCKET_POOL_SIZE, logger);
   const db = createDatabase(pool);
-  const io = createSocketServer(pool, db, logger);
-  const dependencies = { db, clock, logger, events: createEventPublisher(io) };
+  const io = createSocketServer(socketPool, db, logger);
+  const metrics = config.METRICS_PORT
+    ? await startMetricsServer(config.HOST, config.METRICS_PORT, pool, io)
+    : undefined;
+  const dependencies = {
+    db,
+    clock,
+    logger,
+    events: createEventPublisher(io),
+    recordRequest: metrics?.recordRequest,
+  };
 
-  const httpServer = createAdaptorServer({ fetch: buildApp(dependencies).fetch });
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(buildApp(dependencies).fetch),
+  );
   io.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const worker = await startWorker(pool, dependencies);
@@ -45,8 +67,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     port: (httpServer.address() as AddressInfo).port,
     dependencies,
     async stop() {
+      // A keep-alive connection would otherwise hold the server open: a busy one is told to close, an idle one is closed.
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
+      const drainTimer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
       await Promise.all([io.close(), worker.stop()]);
-      await pool.end();
+      clearInterval(drainTimer);
+      metrics?.stop();
+      await Promise.all([pool.end(), socketPool.end()]);
     },
   };
 }

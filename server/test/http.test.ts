@@ -27,3 +27,15 @@ test('serves the API reference from its own files', async () => {
   const school = await createTestSchool();
   expect((await school.app.request('/docs/swagger-ui-bundle.js')).status).toBe(200);
 });
+
+test('5,000 accounts behind one address are not rate limited', async () => {
+  const school = await createTestSchool();
+  const statuses = new Set();
+
+  for (let index = 0; index < 5000; index++) {
+    const body = { schoolCode: school.code, accountNo: `A${index}` };
+    statuses.add((await school.anonymous.post('/auth/forgot-password', body)).status);
+  }
+
+  expect([...statuses]).toEqual([204]);
+});

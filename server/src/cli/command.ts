@@ -2,7 +2,8 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { parseConfig } from '../config.ts';
 import type { BaseContext } from '../context.ts';
-import { createDatabase, createPool } from '../db/client.ts';
+import { createDatabase } from '../db/client.ts';
+import { createPool } from '../db/pool.ts';
 import { migrateDatabase } from '../db/migrate.ts';
 import { createLogger } from '../logger.ts';
 import type { EventPublisher } from '../realtime/events.ts';
@@ -48,7 +49,7 @@ export async function runCommand<Options>(command: Command<Options>): Promise<vo
     const options = parseOptions(command);
     const { DATABASE_URL } = parseConfig(process.env);
     await migrateDatabase(DATABASE_URL);
-    const pool = createPool(DATABASE_URL, createLogger('error'));
+    const pool = createPool(DATABASE_URL, 4, createLogger('error'));
     const context = { db: createDatabase(pool), events: disconnectedPublisher, now: new Date() };
     console.log(await command.execute(context, options).finally(() => pool.end()));
   } catch (error) {

@@ -1,19 +1,9 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import type { Logger } from '../logger.ts';
 
 /** The connection pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
-
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 16, connectionTimeoutMillis: 8000 });
-  // A connection that fails without an 'error' listener terminates the process.
-  const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection failed');
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
-  return pool;
-}
 
 export function createDatabase(pool: pg.Pool): Database {
   return drizzle(pool, { casing: 'snake_case' });

@@ -12,7 +12,7 @@ const MAX_JSON_BYTES = 256 * 1024;
 const EMPTY_UPLOAD = Buffer.alloc(0);
 
 export interface HttpEnvironment {
-  Variables: { requestId: string; context: BaseContext | UserContext | TerminalContext };
+  Variables: { requestId: string; operationId?: string; context: BaseContext };
 }
 
 async function authorizeRequest(
@@ -72,6 +72,7 @@ export function mountRoute(app: Hono<HttpEnvironment>, route: Route): void {
   });
 
   app.on(route.method, path, async http => {
+    http.set('operationId', route.operationId);
     const context = await authorizeRequest(route, http.get('context'), http);
     if (route.body || route.maxUploadBytes) await limitBody(http, async () => {});
     const result = await route.handler(context, {

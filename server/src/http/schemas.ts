@@ -1,12 +1,11 @@
 import { z } from '@hono/zod-openapi';
 
-const MIN_YEAR = 2000;
-const MAX_YEAR = 2099;
-const YEAR_MESSAGE = `Expected a year from ${MIN_YEAR} to ${MAX_YEAR}`;
-
-function hasSupportedYear(isoString: string): boolean {
-  const year = Number(isoString.slice(0, 4));
-  return year >= MIN_YEAR && year <= MAX_YEAR;
+function defineYearRange(minYear: number, maxYear: number) {
+  const isInRange = (isoString: string): boolean => {
+    const year = Number(isoString.slice(0, 4));
+    return year >= minYear && year <= maxYear;
+  };
+  return z.refine<string>(isInRange, `Expected a year from ${minYear} to ${maxYear}`);
 }
 
 export const idSchema = z.uuid().toLowerCase();
@@ -16,11 +15,11 @@ export const languageSchema = z.enum(['en', 'zh']).openapi('Language');
 export type Language = z.output<typeof languageSchema>;
 
 /** A calendar date in the school's timezone, YYYY-MM-DD. */
-export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_MESSAGE);
+export const dateSchema = z.iso.date().check(defineYearRange(2000, 2099));
 
-/** An ISO 8601 string in JSON, a `Date` in services. */
+/** An ISO 8601 string in JSON, a `Date` in services. The range includes every instant of a valid date in any timezone. */
 export const timestampSchema = z.codec(
-  z.iso.datetime({ offset: true }).refine(hasSupportedYear, YEAR_MESSAGE),
+  z.iso.datetime({ offset: true }).check(defineYearRange(1999, 2100)),
   z.date(),
   { decode: isoString => new Date(isoString), encode: date => date.toISOString() },
 );

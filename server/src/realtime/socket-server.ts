@@ -23,7 +23,10 @@ async function listCallerChannels(db: Database, credentials: Record<string, unkn
   ];
 }
 
-/** WebSocket transport only, so that several server processes need no sticky sessions. */
+/** Longer than the adapter takes to listen again after losing its connection. */
+const RESYNC_DELAY_MS = 4000;
+
+/** WebSocket transport only, so that several server processes need no sticky sessions. `pool` is the adapter's own. */
 export function createSocketServer(pool: pg.Pool, db: Database, logger: Logger): Server {
   const io = new Server({
     transports: ['websocket'],
@@ -31,6 +34,17 @@ export function createSocketServer(pool: pg.Pool, db: Database, logger: Logger):
     maxHttpBufferSize: 4096,
     adapter: createAdapter(pool, { errorHandler: error => logger.warn({ error }, 'Event fan-out failed') }),
   });
+
+  // Events from other processes are lost while the adapter is not listening. Closing the transports makes
+  // every client reconnect, authenticate again and refetch.
+  let resyncTimer: NodeJS.Timeout | undefined;
+  const closeTransports = (): void => io.of('/').sockets.forEach(socket => socket.conn.close());
+  pool.on('connect', client =>
+    client.once('error', () => {
+      clearTimeout(resyncTimer);
+      resyncTimer = setTimeout(closeTransports, RESYNC_DELAY_MS).unref();
+    }),
+  );
 
   io.use(async (socket, next) => {
     try {

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { inject } from 'vitest';
-import { createDatabase, createPool } from '../../src/db/client.ts';
+import { createDatabase } from '../../src/db/client.ts';
+import { createPool } from '../../src/db/pool.ts';
 import { createApp } from '../../src/http/app.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createSession } from '../../src/modules/auth/sessions.ts';
@@ -10,8 +11,8 @@ import { schools } from '../../src/modules/schools/tables.ts';
 import { createApiClient } from './api-client.ts';
 import { createFactories, insertSchool } from './factories.ts';
 
-const logger = createLogger('error');
-export const db = createDatabase(createPool(inject('databaseUrl'), logger));
+const defaultLogger = createLogger('error');
+export const db = createDatabase(createPool(inject('databaseUrl'), 16, defaultLogger));
 
 function createEventRecorder() {
   const recorder = {
@@ -33,7 +34,11 @@ function createEventRecorder() {
  * Creates a school with its own app and a stopped clock, by default at 09:00 on Monday 1 March 2027 in
  * Asia/Shanghai. Users and terminals are their rows plus the methods of an authenticated API client.
  */
-export async function createTestSchool({ time = '2027-03-01T09:00+08:00', ...overrides } = {}) {
+export async function createTestSchool({
+  time = '2027-03-01T09:00+08:00',
+  logger = defaultLogger,
+  ...overrides
+} = {}) {
   const school = await insertSchool(db, overrides);
   const factories = createFactories(db, school.id);
   const events = createEventRecorder();
