@@ -1,5 +1,25 @@
-import type { NotificationTargets } from '../types';
+import { LeavesTodayScreen } from '../../screens/oa/LeavesTodayScreen';
+import { NewOaRequestScreen } from '../../screens/oa/NewOaRequestScreen';
+import { OaRequestDetailScreen } from '../../screens/oa/OaRequestDetailScreen';
+import { OaRequestsScreen } from '../../screens/oa/OaRequestsScreen';
+import type { NotificationTargets, ScreenTarget } from '../types';
 
-export const oaScreens = {};
+export const oaScreens = {
+  OaRequests: OaRequestsScreen,
+  NewOaRequest: NewOaRequestScreen,
+  OaRequestDetail: OaRequestDetailScreen,
+  LeavesToday: LeavesTodayScreen,
+};
 
-export const oaNotificationTargets: NotificationTargets = {};
+const getRequestTarget = (requestId: string): ScreenTarget => ({
+  name: 'OaRequestDetail',
+  params: { requestId },
+});
+
+export const oaNotificationTargets: NotificationTargets = {
+  oaApprovalRequested: getRequestTarget,
+  oaStepApproved: getRequestTarget,
+  oaApproved: getRequestTarget,
+  oaRejected: getRequestTarget,
+  oaLeaveFiled: getRequestTarget,
+};

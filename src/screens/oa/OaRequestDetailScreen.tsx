@@ -1,0 +1,104 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Banner,
+  Button,
+  getVisibleData,
+  ListGroup,
+  ListRow,
+  QueryContent,
+  Row,
+  ScreenLayout,
+  SectionHeader,
+} from '../../components/common';
+import { ApprovalTrail } from '../../components/oa/ApprovalTrail';
+import { ApproveSheet } from '../../components/oa/ApproveSheet';
+import { OwnerActionSheet } from '../../components/oa/OwnerActionSheet';
+import { RequestSummary } from '../../components/oa/RequestSummary';
+import { useAccount } from '../../services/account';
+import { useOaRequest, type OwnerAction } from '../../services/oa';
+import type { Schema } from '../../types/api';
+import { joinDetails } from '../../utils/text';
+
+function getOwnerAction({ canWithdraw, canCancel, canEndEarly }: Schema<'OaRequest'>): OwnerAction | null {
+  if (canWithdraw) return 'withdraw';
+  if (canCancel) return 'cancel';
+  return canEndEarly ? 'end' : null;
+}
+
+function RequestDetails({ request }: { request: Schema<'OaRequest'> }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { requester, status, dormNightCount: count } = request;
+  return (
+    <>
+      {requester.id !== user.id && (
+        <ListGroup>
+          <ListRow
+            leading={<Avatar name={requester.name} />}
+            title={requester.name}
+            subtitle={joinDetails(
+              requester.accountNo,
+              requester.role === 'student' ? requester.classNames[0] : t(`common.roles.${requester.role}`),
+            )}
+          />
+        </ListGroup>
+      )}
+      <RequestSummary request={request} />
+      {count > 0 && status === 'pending' && (
+        <Banner tone="blue" icon="moon-outline" message={t('oa.nightsOnceApproved', { count })} />
+      )}
+      {count > 0 && status === 'approved' && (
+        <Banner tone="blue" icon="moon-outline" message={t('oa.nightsCovered', { count })} />
+      )}
+      <SectionHeader title={t('oa.trail')} />
+      <ApprovalTrail request={request} />
+    </>
+  );
+}
+
+export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useOaRequest(route.params.requestId);
+  const request = getVisibleData(query);
+  const [decision, setDecision] = useState<'approved' | 'rejected' | null>(null);
+  const [openAction, setOpenAction] = useState<OwnerAction | null>(null);
+  const ownerAction = request && getOwnerAction(request);
+
+  const decisionButtons = request?.canDecide && (
+    <Row gap="sm" align="stretch">
+      <Button
+        fill
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={() => setDecision('rejected')}
+      />
+      <Button fill icon="checkmark" label={t('common.done')} onPress={() => setDecision('approved')} />
+    </Row>
+  );
+  const ownerButton = ownerAction && (
+    <Button
+      variant="destructive"
+      label={t(`oa.actions.${ownerAction}.label`)}
+      onPress={() => setOpenAction(ownerAction)}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      title={request ? t(`oa.detailTitles.${request.type}`) : t('oa.request')}
+      footer={decisionButtons || ownerButton}
+    >
+      <QueryContent query={query}>{data => <RequestDetails request={data} />}</QueryContent>
+      {request && decision === 'approved' && (
+        <ApproveSheet request={request} onClose={() => setDecision(null)} />
+      )}
+
+      {request && openAction && (
+        <OwnerActionSheet requestId={request.id} action={openAction} onClose={() => setOpenAction(null)} />
+      )}
+    </ScreenLayout>
+  );
+}
