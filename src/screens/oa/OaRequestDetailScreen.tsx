@@ -69,12 +69,7 @@ export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: 
 
   const decisionButtons = request?.canDecide && (
     <Row gap="sm" align="stretch">
-      <Button
-        fill
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={() => setDecision('rejected')}
-      />
+      <Button fill variant="secondary" label={t('common.cancel')} onPress={() => setDecision('rejected')} />
       <Button fill icon="checkmark" label={t('common.done')} onPress={() => setDecision('approved')} />
     </Row>
   );
