@@ -27,7 +27,7 @@ export function ImportGuide({ limits, showsIntroduction }: ImportGuideProps): Re
       {showsIntroduction && (
         <GradientCard gradient="card">
           <Row gap="sm">
-            <Icon name="grid" size={15} color="inverse" />
+            <Icon name="document-text" size={15} color="inverse" />
             <Text variant="captionStrong" color="inverse">
               {t('rosterImport.formats')}
             </Text>
@@ -76,7 +76,7 @@ export function RecentImports({ imports }: { imports: RosterImport[] }): ReactEl
         {imports.map(({ id, fileName, summary, appliedAt, hasIssuedCodes }) => (
           <ListRow
             key={id}
-            icon="grid"
+            icon="document-text"
             tone="green"
             title={fileName}
             subtitle={[

@@ -44,7 +44,7 @@ export function PreviewSummary({ rosterImport }: { rosterImport: RosterImport })
     <>
       <Card>
         <Row>
-          <IconTile icon="grid" tone="green" />
+          <IconTile icon="document-text" tone="green" />
           <Column gap="none" fill>
             <Text variant="bodyStrong">{fileName}</Text>
             <Text variant="caption" color="muted">

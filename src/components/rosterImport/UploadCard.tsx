@@ -101,7 +101,7 @@ export function UploadCard(props: UploadCardProps): ReactElement {
   return (
     <Card>
       <Row>
-        <IconTile icon="grid" tone="green" />
+        <IconTile icon="document-text" tone="green" />
         <Column gap="none" fill>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="muted">
