@@ -1,13 +1,6 @@
+import type { Cell } from '../../utils/xlsx.ts';
 import { MAX_HEADER_ROW_NUMBER } from './limits.ts';
 import { rosterFieldSchema, type RosterField } from './schemas.ts';
-
-/** A spreadsheet stores a cell that it took for a date as one, and the typed text is lost. */
-export type Cell = string | Date;
-
-export interface Sheet {
-  name: string;
-  rows: Cell[][];
-}
 
 export interface Header {
   rowIndex: number;

@@ -1,8 +1,9 @@
 import { ApiError } from '../../http/errors.ts';
+import type { Cell } from '../../utils/xlsx.ts';
 import { iterateBatches } from './batches.ts';
 import { CELL_PARSERS, cleanCell, type RowValues } from './cell-values.ts';
 import { createHeaderMissingError, createTooManyRowsError } from './errors.ts';
-import { findField, findHeader, formatColumnLetter, type Cell, type Header } from './headers.ts';
+import { findField, findHeader, formatColumnLetter, type Header } from './headers.ts';
 import { MAX_ROW_COUNT } from './limits.ts';
 import { readSheets } from './read-file.ts';
 import type { Encoding, RosterField, RowError, RowErrorCode, RowLocation } from './schemas.ts';

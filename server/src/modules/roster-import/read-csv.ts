@@ -3,9 +3,10 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { ApiError } from '../../http/errors.ts';
+import type { Sheet } from '../../utils/xlsx.ts';
 import { iterateChunks } from './batches.ts';
 import { createHeaderMissingError, createTooManyRowsError } from './errors.ts';
-import { findHeader, type Sheet } from './headers.ts';
+import { findHeader } from './headers.ts';
 import { MAX_HEADER_ROW_NUMBER, MAX_ROW_COUNT } from './limits.ts';
 import type { Encoding } from './schemas.ts';
 
