@@ -31,3 +31,18 @@ test("a teacher sees their own student's last zone, and the student sees the loo
   await expect(teacherPage.getByText('08:46 · East entrance reader')).toBeVisible();
   await expect(studentPage.getByText('Teacher · Missing from class')).toHaveCount(1);
 });
+
+test('each opening of a result is a new logged lookup', async ({ campus, openApp, signInToApi }) => {
+  const page = await openApp(campus.teacher, '/locate');
+
+  for (let openingCount = 0; openingCount < 2; openingCount += 1) {
+    await page.getByRole('button', { name: /Lin Yue/ }).click();
+    await page.getByRole('combobox').selectOption({ label: 'Emergency' });
+    await page.getByRole('button', { name: 'Show last location' }).click();
+    await expect(page.getByText('Never detected')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).last().click();
+  }
+
+  const { body: lookups } = await (await signInToApi(campus.student)).get('/me/locate-lookups');
+  expect(lookups.items).toHaveLength(2);
+});

@@ -1,4 +1,5 @@
-import { issueCard, openPayCode, postAsTerminal } from '../support/cards';
+import { getDemoTerminalKey } from '../../server/dev/demo/credentials';
+import { openPayCode, postAsTerminal } from '../support/cards';
 import { setOffline } from '../support/fixtures';
 import { captureScreen, expect, test } from '../support/screenshots';
 
@@ -24,15 +25,17 @@ test('own card', async ({ demo, openApp }) => {
   await expect(page.getByRole('button', { name: 'Report lost' })).toBeVisible();
 });
 
-test('new card', async ({ campus, openApp }) => {
-  const page = await openApp(campus.student, '/card');
+test('month without transactions', async ({ demo, openApp }) => {
+  const page = await openApp({ ...demo.student, accountNo: '20260110' }, '/card');
+  await page.getByRole('radio', { name: /December/ }).click();
   await expect(page.getByText('No transactions this month')).toBeVisible();
   await captureScreen(page, 'card-empty');
 });
 
-test('pay code', async ({ server, campus, openApp, signInToApi }) => {
-  await issueCard(await signInToApi(campus.admin), campus.student, 'C-0142');
-  const page = await openApp(campus.student, '/card');
+test('pay code', async ({ server, demo, openApp, signInToApi }) => {
+  const { body: terminals } = await (await signInToApi(demo.admin)).get('/terminals?limit=100');
+  const { id } = terminals.items.find(terminal => terminal.name === 'North Canteen till');
+  const page = await openApp(demo.classmate, '/card');
   const payCode = await openPayCode(page);
   await captureScreen(page, 'card-pay-code');
 
@@ -40,7 +43,7 @@ test('pay code', async ({ server, campus, openApp, signInToApi }) => {
   await expect(page.getByText(/works until it expires/)).toBeVisible();
   await captureScreen(page, 'card-pay-code-offline');
 
-  await postAsTerminal(server, campus.terminals.payment, 'spend', {
+  await postAsTerminal(server, { id, key: getDemoTerminalKey(id) }, 'spend', {
     idempotencyKey: 'K1',
     payCode,
     amountCents: 1450,

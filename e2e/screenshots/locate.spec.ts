@@ -28,15 +28,10 @@ test('teacher', async ({ demo, openApp }) => {
   await captureScreen(page, 'locate-result');
 });
 
-test('alert position of a student who was never detected', async ({ campus, openApp, signInToApi }) => {
-  await (
-    await signInToApi(campus.student)
-  ).post('/help-requests', {
-    idempotencyKey: 'K1',
-    position: { latitude: 31.2989, longitude: 121.5035 },
-  });
-  const [alert] = (await (await signInToApi(campus.teacher)).get('/alerts')).body.items;
-  const page = await openApp(campus.teacher, `/locate-result?alertId=${alert.id}`);
+test('alert position', async ({ demo, openApp, signInToApi }) => {
+  const { body: alerts } = await (await signInToApi(demo.teacher)).get('/alerts?status=resolved');
+  const alert = alerts.items.find(({ details }) => details.kind === 'helpRequest');
+  const page = await openApp(demo.teacher, `/locate-result?alertId=${alert.id}`);
   await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeVisible();
   await captureScreen(page, 'locate-alert');
 });

@@ -9,8 +9,6 @@ import { useFormatters } from '../../utils/useFormatters';
 import { Text, Touchable } from '../common';
 
 const BAR_AREA_HEIGHT = 84;
-/** gifted-charts draws this much empty space above the highest bar. */
-const CHART_TOP_INSET = 10;
 const BAR_GAP = spacing.lg;
 
 interface SpendChartProps {
@@ -48,9 +46,12 @@ export function SpendChart({ months, selectedMonth, onSelect }: SpendChartProps)
             barWidth={width / months.length - BAR_GAP}
             barBorderRadius={radii.badge}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
+            yAxisThickness={0}
+            yAxisExtraHeight={0}
+            xAxisThickness={0}
             hideAxesAndRules
             hideYAxisText
             disablePress
@@ -85,10 +86,10 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', marginHorizontal: -BAR_GAP / 2 },
   bars: {
     position: 'absolute',
-    top: -CHART_TOP_INSET,
-    left: 0,
+    top: 0,
+    left: BAR_GAP / 2,
     right: 0,
-    height: BAR_AREA_HEIGHT + CHART_TOP_INSET + spacing.xs,
+    height: BAR_AREA_HEIGHT + spacing.xs,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../services/account';
 import { useLookup } from '../../services/locate';
 import type { Schema } from '../../types/api';
 import { useFormatters } from '../../utils/useFormatters';
-import { Badge, Banner, Card, QueryFallback, Row, StatusView, Text } from '../common';
+import { Badge, Banner, Button, Card, QueryFallback, Row, StatusView, Text } from '../common';
 import { AlertLocationCard } from './AlertLocationCard';
 import { DetectionCard } from './DetectionCard';
 import { UserHeading } from './UserHeading';
@@ -12,6 +14,8 @@ import { UserHeading } from './UserHeading';
 export function LookupResultView({ request }: { request: Schema<'LookupRequest'> }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const navigation = useNavigation();
+  const isTeacher = useAccount().user.role === 'teacher';
   const query = useLookup(request);
   if (!query.data) return <QueryFallback query={query} skeleton="detail" />;
 
@@ -52,6 +56,14 @@ export function LookupResultView({ request }: { request: Schema<'LookupRequest'>
         <Banner tone="amber" icon="time-outline" message={t('locate.stale', { name: user.name })} />
       )}
       <Banner tone="blue" icon="eye-outline" message={t('locate.recorded', { name: user.name })} />
+      {isTeacher && (
+        <Button
+          variant="secondary"
+          icon="chatbubble-outline"
+          label={t('locate.message', { name: user.name })}
+          onPress={() => navigation.navigate('Chat', { userId: user.id })}
+        />
+      )}
     </>
   );
 }

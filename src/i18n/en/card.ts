@@ -48,7 +48,7 @@ export const card = {
     exportSubtitle: 'Export a month as a spreadsheet',
     month: 'Month',
     people: 'People',
-    viewRecorded: 'Viewing these transactions is recorded in the audit log.',
+    viewRecorded: 'This view is recorded in the audit log.',
     topUp: 'Top up',
     topUpTitle: 'Top up for {{name}}',
     topUpMessage: 'Record money that the school has received.',

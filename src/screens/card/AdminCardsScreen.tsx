@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MerchantTotalsSheet } from '../../components/card/MerchantTotalsSheet';
 import { ListGroup, ListRow, QueryList, ScreenLayout, SearchField } from '../../components/common';
 import { UserRow } from '../../components/users/UserRow';
-import { useUsers } from '../../services/users';
+import { useAdminUsers } from '../../services/adminUsers';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 
 export function AdminCardsScreen(): ReactElement {
@@ -12,7 +12,7 @@ export function AdminCardsScreen(): ReactElement {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [isExporting, setIsExporting] = useState(false);
-  const query = useUsers({ search: useDebouncedValue(searchText.trim()) });
+  const query = useAdminUsers({ search: useDebouncedValue(searchText.trim()) });
 
   const header = (
     <>

@@ -86,6 +86,6 @@ test('keeps the sheet open with the refusal after a wrong password', async () =>
 
   await pressControl('Unfreeze');
 
-  expect(await screen.findByText(/password is (not right|wrong|incorrect)/i)).toBeOnTheScreen();
+  expect(await screen.findByText('That password is not right.')).toBeOnTheScreen();
   expect(server.getCard(student).status).toBe('frozen');
 });

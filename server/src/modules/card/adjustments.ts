@@ -36,13 +36,13 @@ async function applyAdjustment(
   adjustment: Adjustment,
 ): Promise<CardTransaction> {
   const { auditAction, notificationKind } = ADJUSTMENT_EVENTS[adjustment.kind];
-  const amountCents = Math.abs(adjustment.amountCents);
+  const { amountCents } = adjustment;
   const transaction = await appendTransaction(context, card, adjustment);
   const holder = await getUserSummary(context, card.userId);
   await recordAudit(context, auditAction, holder, { amountCents, note: transaction.note });
   await notifyUsers(context, [card.userId], {
     kind: notificationKind,
-    params: { amount: formatAmount(context, amountCents) },
+    params: { amount: formatAmount(context, Math.abs(amountCents)) },
   });
   return getTransaction(context, transaction.id);
 }

@@ -1,7 +1,6 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/client.ts';
-import { getLocalDate, getLocalInstant } from '../../utils/school-time.ts';
 import { getUserSummary } from '../users/queries.ts';
 import { addCalendarMonths, getLocalMonth, listMonths } from './months.ts';
 import { LOW_BALANCE_CENTS, MAX_AMOUNT_CENTS } from './rules.ts';
@@ -40,29 +39,9 @@ const getMonthlySpendQuery = definePreparedQuery(db =>
     .prepare('list_card_monthly_spend'),
 );
 
-const getSpendSinceQuery = definePreparedQuery(db =>
-  db
-    .select({ spendCents: netSpendCents })
-    .from(cardTransactions)
-    .where(
-      and(
-        eq(cardTransactions.userId, sql.placeholder('userId')),
-        gte(cardTransactions.at, sql`${sql.placeholder('start')}`),
-      ),
-    )
-    .prepare('get_card_spend_since'),
-);
-
-export async function getCardState(context: SchoolContext, userId: string): Promise<CardState> {
+async function getCardState(context: SchoolContext, userId: string): Promise<CardState> {
   const [card] = await getCardQuery(context.db).execute({ userId, schoolId: context.school.id });
   return card ?? INITIAL_CARD_STATE;
-}
-
-export async function getSpendCentsToday(context: SchoolContext, userId: string): Promise<number> {
-  const { timezone } = context.school;
-  const start = getLocalInstant(getLocalDate(context.now, timezone), 0, timezone);
-  const [total] = await getSpendSinceQuery(context.db).execute({ userId, start });
-  return total?.spendCents ?? 0;
 }
 
 async function listMonthlySpend(
