@@ -2,13 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Device } from '../device/device';
 import type { Schema } from '../types/api';
 import type { TokenManager } from './api/tokenManager';
-import { invalidateTopics, type Topic } from './query/topics';
+import { createInvalidationScheduler } from './query/invalidationScheduler';
 
 const RETRY_DELAY_MS = 3000;
-const COALESCE_DELAY_MS = 50;
-/** A change to these can reach a whole school at once, so phones spread their refetches over an interval. */
-const BROADCAST_TOPICS: Topic[] = ['notices', 'notifications', 'rooms'];
-const BROADCAST_SPREAD_MS = 3000;
 
 type NotificationHandler = (notification: Schema<'Notification'>) => void;
 
@@ -18,27 +14,6 @@ export interface LiveUpdates {
   /** Each returns its unsubscribe function. */
   onNotification(handler: NotificationHandler): () => void;
   onConnect(handler: () => void): () => void;
-}
-
-function createInvalidationScheduler(queryClient: QueryClient) {
-  const timers = new Map<Topic, ReturnType<typeof setTimeout>>();
-  return {
-    schedule(topic: Topic): void {
-      if (timers.has(topic)) return;
-      const delayMs = BROADCAST_TOPICS.includes(topic)
-        ? Math.random() * BROADCAST_SPREAD_MS
-        : COALESCE_DELAY_MS;
-      const invalidateTopic = (): void => {
-        timers.delete(topic);
-        void invalidateTopics(queryClient, [topic]);
-      };
-      timers.set(topic, setTimeout(invalidateTopic, delayMs));
-    },
-    cancelAll(): void {
-      timers.forEach(timer => clearTimeout(timer));
-      timers.clear();
-    },
-  };
 }
 
 export function createLiveUpdates(
@@ -68,8 +43,12 @@ export function createLiveUpdates(
     if (isEnabled) retryTimer = setTimeout(openSocket, RETRY_DELAY_MS);
   };
 
-  socket.on('changed', ({ topic }: Schema<'SocketEvents'>['changed']) => invalidations.schedule(topic));
-  socket.on('notification', () => invalidations.schedule('notifications'));
+  socket.on('changed', ({ topic }: Schema<'SocketEvents'>['changed'], delivery: Schema<'EventDelivery'>) =>
+    invalidations.schedule(topic, delivery.spreadMs),
+  );
+  socket.on('notification', (_notification, delivery: Schema<'EventDelivery'>) =>
+    invalidations.schedule('notifications', delivery.spreadMs),
+  );
   socket.on('connect', () => {
     // Events are not replayed, so anything may have changed while the socket was closed.
     if (hasConnected) void queryClient.invalidateQueries(undefined, { cancelRefetch: false });

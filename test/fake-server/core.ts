@@ -90,7 +90,8 @@ export function createServerCore({ time = '2027-03-01T09:00+08:00' }) {
       server.jobs.forEach(job => job());
     },
 
-    publishChange: (userId, topic: Schema<'Topic'>) => sockets.emitTo(userId, 'changed', { topic }),
+    publishChange: (userId, topic: Schema<'Topic'>) =>
+      sockets.emitTo(userId, 'changed', { topic }, { spreadMs: 0 }),
 
     notifyUser(
       userId,
@@ -118,7 +119,9 @@ export function createServerCore({ time = '2027-03-01T09:00+08:00' }) {
     },
   };
 
-  server.push.onReceive((notification, userId) => sockets.emitTo(userId, 'notification', notification));
+  server.push.onReceive((notification, userId) =>
+    sockets.emitTo(userId, 'notification', notification, { spreadMs: 0 }),
+  );
   server.route('GET', '/livez', () => undefined, { isPublic: true });
   return server;
 }

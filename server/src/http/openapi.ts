@@ -1,6 +1,6 @@
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import { modules } from '../modules/index.ts';
-import { socketEventsSchema } from '../realtime/events.ts';
+import { eventDeliverySchema, socketEventsSchema } from '../realtime/events.ts';
 import { errorBodySchema } from './errors.ts';
 import { fileDownloadSchema } from './file-download.ts';
 import type { Route } from './route.ts';
@@ -33,6 +33,7 @@ export function buildOpenApiDocument(): object {
   registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
   registry.registerComponent('securitySchemes', 'terminalKey', { type: 'http', scheme: 'bearer' });
   registry.register('SocketEvents', socketEventsSchema);
+  registry.register('EventDelivery', eventDeliverySchema);
 
   for (const { name, routes } of modules) {
     for (const route of routes) {

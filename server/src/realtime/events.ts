@@ -37,6 +37,11 @@ export const socketEventsSchema = z.object({
 });
 export type SocketEvents = z.output<typeof socketEventsSchema>;
 
+/** The second argument of `changed` and `notification`. */
+export const eventDeliverySchema = z.object({
+  spreadMs: z.number().describe('Refetch after a random delay up to this, which grows with the audience.'),
+});
+
 /** Names of the socket.io rooms. */
 export const channels = {
   user: (userId: string): string => `user:${userId}`,

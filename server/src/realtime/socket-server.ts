@@ -63,11 +63,20 @@ function toJsonValue(payload: object): unknown {
   return JSON.parse(JSON.stringify(payload));
 }
 
+/** Limits the refetches that one event causes to 500 a second in each process. */
+const SPREAD_MS_PER_SOCKET = 2;
+
 export function createEventPublisher(io: Server): EventPublisher {
   // socket.io treats an empty room list as "every client", hence the length checks.
   return {
     publish(channelNames, name, payload) {
-      if (channelNames.length > 0) io.to(channelNames).emit(name, toJsonValue(payload));
+      if (channelNames.length === 0) return;
+      const { rooms } = io.of('/').adapter;
+      const socketCount = channelNames.reduce(
+        (sum, channelName) => sum + (rooms.get(channelName)?.size ?? 0),
+        0,
+      );
+      io.to(channelNames).emit(name, toJsonValue(payload), { spreadMs: socketCount * SPREAD_MS_PER_SOCKET });
     },
     disconnect(channelNames) {
       if (channelNames.length > 0) io.in(channelNames).disconnectSockets(true);
