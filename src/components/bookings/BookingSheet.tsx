@@ -3,20 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCreateBooking } from '../../services/bookings';
 import type { Schema } from '../../types/api';
 import { useFormatters } from '../../utils/useFormatters';
-import {
-  Banner,
-  Button,
-  Chip,
-  ChipGroup,
-  Column,
-  ErrorBanner,
-  IconTile,
-  Row,
-  SectionHeader,
-  Sheet,
-  Text,
-} from '../common';
+import { Banner, Button, Column, ErrorBanner, IconTile, Row, SectionHeader, Sheet, Text } from '../common';
 import { ROOM_ICONS } from './appearance';
+import { LengthChips } from './LengthChips';
 
 interface BookingSheetProps {
   availability: Schema<'Availability'>;
@@ -34,20 +23,13 @@ export function BookingSheet({
   onClose,
 }: BookingSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatPattern, formatTime, formatTimeRange, formatDuration } = useFormatters();
+  const { formatPattern, formatTime, formatTimeRange } = useFormatters();
   const createBooking = useCreateBooking();
   const [endSlot, setEndSlot] = useState(startSlot + 1);
-  const { date, slots, maxSlotCount } = availability;
+  const { date, slots } = availability;
   const [firstSlot, lastSlot] = [slots[startSlot], slots[endSlot - 1]];
   if (!firstSlot || !lastSlot) return null;
 
-  const lengthOptions = slots.slice(startSlot, startSlot + maxSlotCount).map((slot, offset) => ({
-    endSlot: startSlot + offset + 1,
-    label: formatDuration((Date.parse(slot.endsAt) - Date.parse(firstSlot.startsAt)) / 60_000),
-    isAvailable: room.slots
-      .slice(startSlot, startSlot + offset + 1)
-      .every(({ state }) => state === 'available'),
-  }));
   const checkInHint = t('bookings.checkInHint', {
     opensAt: formatTime(firstSlot.checkInOpensAt),
     closesAt: formatTime(firstSlot.checkInClosesAt),
@@ -68,17 +50,13 @@ export function BookingSheet({
       </Row>
       <Text variant="display">{formatTimeRange(firstSlot.startsAt, lastSlot.endsAt)}</Text>
       <SectionHeader title={t('bookings.howLong')} />
-      <ChipGroup>
-        {lengthOptions.map(option => (
-          <Chip
-            key={option.endSlot}
-            label={option.label}
-            isSelected={option.endSlot === endSlot}
-            disabled={!option.isAvailable}
-            onPress={() => setEndSlot(option.endSlot)}
-          />
-        ))}
-      </ChipGroup>
+      <LengthChips
+        availability={availability}
+        room={room}
+        startSlot={startSlot}
+        endSlot={endSlot}
+        onChange={setEndSlot}
+      />
       {createBooking.error ? (
         <ErrorBanner error={createBooking.error} />
       ) : (

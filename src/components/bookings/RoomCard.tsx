@@ -40,7 +40,11 @@ export function RoomCard({
             <Column gap="none" fill>
               <Text variant="bodyStrong">{room.name}</Text>
               <Text variant="caption" color="muted">
-                {joinDetails(room.location, status)}
+                {joinDetails(
+                  room.location,
+                  room.kind === 'lab' && t('bookings.capacity', { count: room.capacity }),
+                  status,
+                )}
               </Text>
             </Column>
             {room.open && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />}

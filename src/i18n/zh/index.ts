@@ -15,6 +15,7 @@ export { messages } from './messages';
 export { notices } from './notices';
 export { notifications } from './notifications';
 export { oa } from './oa';
+export { rooms } from './rooms';
 export { rosterImport } from './rosterImport';
 export { safety } from './safety';
 export { terminals } from './terminals';

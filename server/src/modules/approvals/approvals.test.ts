@@ -111,6 +111,7 @@ test('summarises the pending approvals', async () => {
     count: 2,
     labCount: 1,
     oaCount: 1,
+    maxBatchSize: 50,
     oldestCreatedAt: booking.createdAt,
   });
 });

@@ -10,7 +10,8 @@ import {
   approvalHistoryEntrySchema,
   approvalListQuerySchema,
   approvalSchema,
-  approvalSummarySchema,
+  approvalOverviewSchema,
+  MAX_BATCH_SIZE,
 } from './schemas.ts';
 
 export const approvalRoutes = [
@@ -30,8 +31,8 @@ export const approvalRoutes = [
     method: 'get',
     path: '/approvals/summary',
     access: STAFF_ROLES,
-    response: approvalSummarySchema,
-    handler: context => getApprovalSummary(context),
+    response: approvalOverviewSchema,
+    handler: async context => ({ ...(await getApprovalSummary(context)), maxBatchSize: MAX_BATCH_SIZE }),
   }),
   defineRoute({
     operationId: 'listApprovalHistory',

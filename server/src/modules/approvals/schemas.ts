@@ -6,7 +6,7 @@ import { bookingSchema } from '../bookings/schemas.ts';
 import { MAX_COMMENT_LENGTH } from '../oa/rules.ts';
 import { oaDecisionSchema, oaRequestSchema } from '../oa/schemas.ts';
 
-const MAX_BATCH_SIZE = 50;
+export const MAX_BATCH_SIZE = 50;
 
 const approvalKindSchema = z.enum(['lab', 'oa']).openapi('ApprovalKind');
 export type ApprovalKind = z.output<typeof approvalKindSchema>;
@@ -41,6 +41,10 @@ export const approvalSummarySchema = z
   })
   .openapi('ApprovalSummary');
 export type ApprovalSummary = z.output<typeof approvalSummarySchema>;
+
+export const approvalOverviewSchema = z
+  .object({ ...approvalSummarySchema.shape, maxBatchSize: z.number().int() })
+  .openapi('ApprovalOverview');
 
 const approvalReferenceSchema = z
   .object({ kind: approvalKindSchema, id: idSchema, stepIndex: oaDecisionSchema.shape.stepIndex })
