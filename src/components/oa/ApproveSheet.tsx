@@ -20,7 +20,7 @@ export function ApproveSheet({ request, onClose }: ApproveSheetProps): ReactElem
   return (
     <ConfirmSheet
       title={t('oa.approveTitle', { name: request.requester.name })}
-      confirmLabel={t('common.done')}
+      confirmLabel={t('approvals.approve')}
       mutation={mutation}
       onConfirm={() => mutation.submit({ decision: 'approved', comment, stepIndex }, { onSuccess: onClose })}
       onClose={onClose}

@@ -28,7 +28,7 @@ test('filters to the residents who need attention', async () => {
   server.createOaRequest(student, { status: 'approved' });
   await openRoster();
   await pressControl('Needs attention 1', 'tab');
-  await waitFor(() => expect(screen.queryByText('Lin Yue')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Lin Yue')).not.toBeOnTheScreen());
   expect(screen.getByText('Chen Wei')).toBeOnTheScreen();
 });
 
@@ -37,7 +37,7 @@ test('searches by name', async () => {
   await screen.findByText('Lin Yue');
   await pressControl('Search');
   await fillField('Name, ID or room', 'Chen');
-  await waitFor(() => expect(screen.queryByText('Lin Yue')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Lin Yue')).not.toBeOnTheScreen());
   expect(screen.getByText('Chen Wei')).toBeOnTheScreen();
 });
 
@@ -83,7 +83,7 @@ test('offers a teacher no way to mark an absence', async () => {
   await createFixture().openRoster('teacher');
   await pressControl(/Lin Yue/);
   await screen.findByRole('button', { name: 'Mark present' });
-  expect(screen.queryByRole('button', { name: 'Mark absent' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Mark absent' })).not.toBeOnTheScreen();
 });
 
 test('shows a teacher who is on leave today', async () => {

@@ -33,7 +33,7 @@ test('names the hours and offers no scan before 20:00', async () => {
   const { server, student } = createFixture('19:00');
   await renderApp(server, student, 'dorm');
   await screen.findByText('Scan the terminal in your building between 20:00 and 23:30.');
-  expect(screen.queryByRole('button', { name: 'Scan to check in' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Scan to check in' })).not.toBeOnTheScreen();
 });
 
 test('reports an offline terminal before any scan', async () => {
@@ -41,7 +41,7 @@ test('reports an offline terminal before any scan', async () => {
   server.dorm.isTerminalAvailable = false;
   await renderApp(server, student, 'dorm');
   await screen.findByText('Terminal unavailable, ask staff');
-  expect(screen.queryByRole('button', { name: 'Scan to check in' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Scan to check in' })).not.toBeOnTheScreen();
 });
 
 test('lists earlier nights', async () => {

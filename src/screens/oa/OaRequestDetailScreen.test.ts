@@ -73,3 +73,11 @@ test('tells an approver when the request was withdrawn meanwhile', async () => {
   await pressControl('Approve');
   expect(await screen.findByText('This has already been decided.')).toBeOnTheScreen();
 });
+
+test('asks an approver for a comment before rejecting', async () => {
+  const { teacher, openRequest } = createFixture();
+  await openRequest(teacher);
+  await pressControl('Reject');
+  await pressControl('Reject request');
+  expect(await screen.findByText('Say why you are rejecting it.')).toBeOnTheScreen();
+});

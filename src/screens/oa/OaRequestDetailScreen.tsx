@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RejectSheet } from '../../components/approvals/RejectSheet';
 import {
   Avatar,
   Banner,
@@ -69,8 +70,13 @@ export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: 
 
   const decisionButtons = request?.canDecide && (
     <Row gap="sm" align="stretch">
-      <Button fill variant="secondary" label={t('common.cancel')} onPress={() => setDecision('rejected')} />
-      <Button fill icon="checkmark" label={t('common.done')} onPress={() => setDecision('approved')} />
+      <Button
+        fill
+        variant="secondary"
+        label={t('approvals.reject')}
+        onPress={() => setDecision('rejected')}
+      />
+      <Button fill icon="checkmark" label={t('approvals.approve')} onPress={() => setDecision('approved')} />
     </Row>
   );
   const ownerButton = ownerAction && (
@@ -90,7 +96,9 @@ export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: 
       {request && decision === 'approved' && (
         <ApproveSheet request={request} onClose={() => setDecision(null)} />
       )}
-
+      {request && decision === 'rejected' && (
+        <RejectSheet approval={{ kind: 'oa', id: request.id, request }} onClose={() => setDecision(null)} />
+      )}
       {request && openAction && (
         <OwnerActionSheet requestId={request.id} action={openAction} onClose={() => setOpenAction(null)} />
       )}
