@@ -2,7 +2,7 @@ import type { Schema } from '../types/api';
 
 type ParamList = ReactNavigation.RootParamList;
 
-/** A screen with its params. Open it with `navigation.dispatch(CommonActions.navigate(name, params))`. */
+/** A screen with its params. `useOpenScreen` opens it. */
 export type ScreenTarget = {
   [Name in keyof ParamList]: { name: Name; params?: ParamList[Name] };
 }[keyof ParamList];

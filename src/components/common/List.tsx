@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { fixedColors, radii, spacing, useStyles, useTheme, type Palette, type Tone } from '../../theme';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -138,7 +138,7 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 
 interface SectionHeaderProps {
   title: string;
-  action?: { label: string; onPress(): void; isPending?: boolean };
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isPending' | 'accessibilityLabel'>;
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {

@@ -9,7 +9,7 @@ import { NIGHT_STATUS_TONES } from './appearance';
 const COUNTED_STATUSES = ['checkedIn', 'leave', 'absent', 'pending'] as const;
 
 interface RosterSummaryProps {
-  night: Schema<'DormRoster'>;
+  night: Pick<Schema<'DormRoster'>, 'totals' | 'opensAt' | 'closesAt' | 'isClosed'>;
   building: Schema<'DormBuilding'> | undefined;
 }
 

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen } from '../../navigation/useOpenScreen';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { useFormatters, useNow } from '../../utils/useFormatters';
@@ -9,11 +9,11 @@ import { HeroCard } from './HeroCard';
 
 export function NextBookingCard({ booking }: { booking: Schema<'Booking'> }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const now = useNow();
   const { formatDay, formatTimeRange } = useFormatters();
   const { room, status } = booking;
-  const openBooking = (): void => openScreen({ name: 'BookingDetail', params: { bookingId: booking.id } });
+  const openBooking = (): void => navigation.navigate('BookingDetail', { bookingId: booking.id });
 
   function describeStart(): string {
     const minutes = Math.ceil((Date.parse(booking.startsAt) - now) / 60_000);
@@ -22,11 +22,12 @@ export function NextBookingCard({ booking }: { booking: Schema<'Booking'> }): Re
   }
 
   const isInWindow = now >= Date.parse(booking.checkInOpensAt) && now < Date.parse(booking.checkInClosesAt);
-  const canScan = booking.terminalStatus === 'online' && status === 'confirmed' && isInWindow;
+  const canScan =
+    !booking.isLesson && booking.terminalStatus === 'online' && status === 'confirmed' && isInWindow;
   const scanAction = {
     label: t('home.checkIn'),
     icon: 'qr-code-outline',
-    onPress: () => openScreen({ name: 'CheckIn', params: { method: 'scan' } }),
+    onPress: () => navigation.navigate('CheckIn', { method: 'scan' }),
   } as const;
 
   return (

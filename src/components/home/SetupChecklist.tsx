@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen, type HomeTarget } from '../../navigation/useOpenScreen';
+import type { ScreenTarget } from '../../navigation/types';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import type { Schema } from '../../types/api';
 import { Icon, ListGroup, ListRow, SectionHeader } from '../common';
 
 type Setup = Schema<'AdminHome'>['setup'];
 
-const STEPS: { step: keyof Setup; target: HomeTarget }[] = [
+const STEPS: { step: keyof Setup; target: ScreenTarget }[] = [
   { step: 'users', target: { name: 'RosterImport' } },
   { step: 'rooms', target: { name: 'AdminRooms' } },
   { step: 'terminals', target: { name: 'AdminTerminals' } },

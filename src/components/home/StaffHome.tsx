@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen } from '../../navigation/useOpenScreen';
 import type { Schema } from '../../types/api';
+import { joinDetails } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
+import { getAlertTitle } from '../alerts/alertText';
 import { Banner, SectionHeader } from '../common';
 import { DormBuildingCards } from './DormBuildingCards';
 import { HeroCard } from './HeroCard';
@@ -21,15 +23,17 @@ import { SummaryCards, SummaryRows } from './SummaryCards';
 
 function OpenAlertsCard({ alerts }: { alerts: Schema<'AlertSummary'> }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
-  const openAlerts = (): void => openScreen({ name: 'Alerts' });
+  const navigation = useNavigation();
+  const { formatRelativeTime } = useFormatters();
+  const { mostUrgent } = alerts;
+  const openAlerts = (): void => navigation.navigate('Alerts');
   return (
     <HeroCard
       gradient="alert"
       icon="warning"
       caption={t('home.openSafetyAlerts', { count: alerts.openCount })}
-      title={t('home.features.alerts')}
-      subtitle={t('home.notAcknowledged')}
+      title={mostUrgent ? getAlertTitle(mostUrgent) : t('home.features.alerts')}
+      subtitle={joinDetails(mostUrgent && formatRelativeTime(mostUrgent.openedAt), t('home.notAcknowledged'))}
       onPress={openAlerts}
       action={{ label: t('home.reviewAlerts'), onPress: openAlerts }}
     />
@@ -44,7 +48,7 @@ export function StaffHome({
   staff: Schema<'StaffHome'>;
 }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const formatters = useFormatters();
   const { admin, nextBooking } = home;
   const { alerts, approvals, classHealth, dormBuildings } = staff;
@@ -66,7 +70,7 @@ export function StaffHome({
           tone="amber"
           icon="key-outline"
           message={t('home.passwordResets', { count: admin.passwordResetCount })}
-          onPress={() => openScreen({ name: 'PasswordResets' })}
+          onPress={() => navigation.navigate('PasswordResets')}
         />
       )}
       {dormBuildings && <DormBuildingCards buildings={dormBuildings} />}

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen } from '../../navigation/useOpenScreen';
 import type { Schema } from '../../types/api';
 import { useFormatters } from '../../utils/useFormatters';
 import { HeroCard } from './HeroCard';
@@ -10,9 +10,9 @@ import { SummaryCards } from './SummaryCards';
 
 export function StudentHome({ home }: { home: Schema<'Home'> }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const formatters = useFormatters();
-  const openRooms = (): void => openScreen({ name: 'PianoRooms' });
+  const openRooms = (): void => navigation.navigate('PianoRooms');
   const summaries = [
     summarizeHealth(home, formatters),
     summarizeCard(home, formatters),

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { HomeTarget } from '../../navigation/useOpenScreen';
+import type { ScreenTarget } from '../../navigation/types';
 import type { Schema } from '../../types/api';
 import type { Formatters } from '../../utils/formatters';
 import type { ContentColor } from '../common';
@@ -13,7 +13,7 @@ export interface Summary {
   value: string;
   valueColor?: ContentColor;
   detail: string;
-  target: HomeTarget;
+  target: ScreenTarget;
 }
 
 export function summarizeHealth({ healthCheckIn }: Home, { formatTime }: Formatters): Summary {

@@ -77,7 +77,10 @@ export const home = {
   terminalsOffline_other: '{{count}} are offline',
   passwordResets_one: '{{count}} person needs a password reset',
   passwordResets_other: '{{count}} people need a password reset',
-  tonight: 'Tonight',
+  step: 'Step {{part}} of {{total}}',
+  openRoster: 'Open roster',
+  openRosterOf: 'Open the roster of {{name}}',
+  noBuildings: 'No building is assigned to you yet. Ask an administrator.',
   mine: 'Mine',
   helpRequestOpen: 'Your request for help is open.',
   rollCallActive: {

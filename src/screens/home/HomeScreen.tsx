@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +14,6 @@ import {
 import { PendingApprovalList } from '../../components/home/PendingApprovalList';
 import { StaffHome } from '../../components/home/StaffHome';
 import { StudentHome } from '../../components/home/StudentHome';
-import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useAccount } from '../../services/account';
 import { useHome } from '../../services/home';
 import type { Schema } from '../../types/api';
@@ -46,7 +46,7 @@ function Greeting({ now }: { now: number }): ReactElement {
 
 function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const { activeRollCall, hasActiveHelpRequest, staff } = home;
   return (
     <>
@@ -55,7 +55,7 @@ function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
           tone="red"
           icon="alert-circle"
           message={t('home.helpRequestOpen')}
-          onPress={() => openScreen({ name: 'HelpRequest' })}
+          onPress={() => navigation.navigate('HelpRequest')}
         />
       )}
       {activeRollCall && (
@@ -64,9 +64,7 @@ function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
           icon="people"
           message={t(`home.rollCallActive.${activeRollCall.kind}`)}
           onPress={
-            staff
-              ? () => openScreen({ name: 'RollCallDetail', params: { rollCallId: activeRollCall.id } })
-              : undefined
+            staff ? () => navigation.navigate('RollCallDetail', { rollCallId: activeRollCall.id }) : undefined
           }
         />
       )}
@@ -76,24 +74,24 @@ function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const { role } = useAccount().user;
   const query = useHome();
   const now = useNow();
   const actions = (
     <>
-      {role !== 'dormManager' && (
+      {role === 'student' && (
         <IconButton
           icon="scan-outline"
           label={t('home.scan')}
-          onPress={() => openScreen({ name: 'CheckIn', params: { method: 'scan' } })}
+          onPress={() => navigation.navigate('CheckIn', { method: 'scan' })}
         />
       )}
       <IconButton
         icon="notifications-outline"
         label={t('home.inbox')}
         badgeCount={query.data?.unreadNotificationCount}
-        onPress={() => openScreen({ name: 'Inbox' })}
+        onPress={() => navigation.navigate('Inbox')}
       />
     </>
   );

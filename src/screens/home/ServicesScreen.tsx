@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, IconTile, ScreenContent, ScreenLayout, Text } from '../../components/common';
 import { FEATURE_ICONS, type Feature } from '../../components/home/features';
 import { TileGrid } from '../../components/home/TileGrid';
-import { useOpenScreen, type HomeTarget } from '../../navigation/useOpenScreen';
+import type { ScreenTarget } from '../../navigation/types';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useAccount } from '../../services/account';
 import { useHome } from '../../services/home';
 import { spacing } from '../../theme';
@@ -46,7 +47,7 @@ const SERVICES_BY_ROLE: Record<Schema<'Role'>, Service[]> = {
   ],
 };
 
-const SERVICE_TARGETS: Record<Service, HomeTarget> = {
+const SERVICE_TARGETS: Record<Service, ScreenTarget> = {
   piano: { name: 'PianoRooms' },
   labs: { name: 'Labs' },
   card: { name: 'Card' },
@@ -98,15 +99,13 @@ export function ServicesScreen(): ReactElement {
   const openScreen = useOpenScreen();
   const { role } = useAccount().user;
   const statuses = useServiceStatuses(role === 'student');
-  const getTarget = (service: Service): HomeTarget =>
-    service === 'dorm' && role !== 'student' ? { name: 'DormRoster' } : SERVICE_TARGETS[service];
 
   return (
     <ScreenLayout variant="tab" title={t('common.tabs.Services')}>
       <ScreenContent>
         <TileGrid>
           {SERVICES_BY_ROLE[role].map(service => (
-            <Card key={service} onPress={() => openScreen(getTarget(service))} style={styles.tile}>
+            <Card key={service} onPress={() => openScreen(SERVICE_TARGETS[service])} style={styles.tile}>
               <IconTile {...FEATURE_ICONS[service]} size={48} />
               <Column gap="none">
                 <Text variant="bodyStrong">{t(`home.features.${service}`)}</Text>
