@@ -62,6 +62,9 @@ export function registerHealthRoutes(server) {
     return checkIn;
   };
 
+  server.homeSections.push((user, home) => {
+    home.healthCheckIn = findRecord(user, getToday())?.checkIn ?? null;
+  });
   server.route('POST', '/health', ({ user, body }) => server.submitHealthCheckIn(user, body));
   server.route('GET', '/health', ({ user }) => ({
     items: server.healthRecords.filter(record => record.userId === user.id).map(record => record.checkIn),

@@ -40,6 +40,11 @@ export function registerMessagesRoutes(server) {
     server.publishChange(peerId, 'messages');
   };
 
+  server.homeSections.push((user, home) => {
+    home.unreadMessageCount = server.messages.filter(
+      message => message.recipientId === user.id && !message.readAt,
+    ).length;
+  });
   server.route('POST', '/messages', ({ user, body }) =>
     server.sendMessage(user, getUser(body.recipientId), body.text, body.idempotencyKey),
   );

@@ -68,6 +68,11 @@ export function registerNoticeRoutes(server) {
     return content;
   };
 
+  server.homeSections.push((user, home) => {
+    home.unreadNoticeCount = server.notices.filter(notice =>
+      listUnreadRecipients(notice).includes(user),
+    ).length;
+  });
   server.route('POST', '/files', ({ query }) => server.createFile(query.name));
   server.route('GET', '/notices/:id', ({ user, params }) => toDetail(user, getNotice(user, params.id)));
   server.route('GET', '/notices/:id/attachments/:fileId', () => 'content');

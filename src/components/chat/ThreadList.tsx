@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import type { Schema } from '../../types/api';
 import { Avatar, Column, CountBadge, QueryList, Row, Text, Touchable } from '../common';
-import { useListTime } from './useListTime';
+import { useListTime } from '../../utils/useListTime';
 
 function ThreadRow({
   thread: { peer, lastMessage, unreadCount },

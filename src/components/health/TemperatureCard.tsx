@@ -58,7 +58,7 @@ export function TemperatureCard({ text, limits, error, onChangeText }: Temperatu
       </Text>
       <Row gap="none" justify="space-between">
         <StepButton direction={-1} onPress={() => selectText(stepTemperature(text, -1, limits))} />
-        <Row gap="xs" align="flex-end">
+        <Row gap="none" align="flex-end">
           <TextInput
             aria-label={t('health.temperature')}
             value={text}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-import { useListTime } from '../chat/useListTime';
+import { useListTime } from '../../utils/useListTime';
 import { Badge, Card, Icon, Row, Text } from '../common';
 import { AudienceBadge } from './audienceDisplay';
 

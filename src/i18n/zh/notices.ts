@@ -13,7 +13,7 @@ export const notices: typeof english = {
   classCount: '{{total}} 个班级',
   gradeCount: '{{total}} 个年级',
   nameSeparator: '、',
-  sentTo: '发给{{audience}}',
+  sentTo: '范围：{{audience}}',
   wholeSchool: '全校',
   attachments: '附件',
   attachmentCount_one: '{{count}} 个附件',

@@ -13,7 +13,6 @@ import {
 } from '../../components/common';
 import { describeCheckIn, formatTemperature } from '../../components/health/checkInDisplay';
 import { HealthForm } from '../../components/health/HealthForm';
-import { useAccount } from '../../services/account';
 import { useHealthToday } from '../../services/health';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
@@ -55,25 +54,15 @@ function CheckInResult(props: {
   );
 }
 
-function HeaderActions(): ReactElement {
+function HistoryButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useAccount().user;
   return (
-    <>
-      {(role === 'teacher' || role === 'admin') && (
-        <IconButton
-          icon="people-outline"
-          label={t('health.classHealth')}
-          onPress={() => navigation.navigate('ClassHealth')}
-        />
-      )}
-      <IconButton
-        icon="time-outline"
-        label={t('health.history')}
-        onPress={() => navigation.navigate('HealthHistory')}
-      />
-    </>
+    <IconButton
+      icon="time-outline"
+      label={t('health.history')}
+      onPress={() => navigation.navigate('HealthHistory')}
+    />
   );
 }
 
@@ -84,7 +73,7 @@ export function HealthCheckInScreen(): ReactElement {
 
   if (!query.data) {
     return (
-      <ScreenLayout title={t('health.title')} actions={<HeaderActions />}>
+      <ScreenLayout title={t('health.title')} actions={<HistoryButton />}>
         <ScreenContent>
           <QueryFallback query={query} skeleton="detail" />
         </ScreenContent>
@@ -96,7 +85,7 @@ export function HealthCheckInScreen(): ReactElement {
     <HealthForm
       today={query.data}
       query={query}
-      headerActions={<HeaderActions />}
+      headerActions={<HistoryButton />}
       onSubmitted={setSubmittedCheckIn}
     />
   );

@@ -6,6 +6,7 @@ import { ThreadList } from '../../components/chat/ThreadList';
 import { Column, IconButton, ScreenLayout, SearchField, SegmentedControl } from '../../components/common';
 import { ReceivedNoticeList, SentNoticeList } from '../../components/notices/NoticeLists';
 import { useAccount } from '../../services/account';
+import { useHome } from '../../services/home';
 import { spacing } from '../../theme';
 import type { Schema } from '../../types/api';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -61,6 +62,11 @@ export function MessagesScreen({
   const isSearchable = section !== 'chats';
   const isSearching = isSearchable && searchText !== null;
 
+  const home = useHome().data;
+  const unreadCounts = { notices: home?.unreadNoticeCount, chats: home?.unreadMessageCount, sent: 0 };
+  const getSectionLabel = (name: Section): string =>
+    [t(`messages.sections.${name}`), unreadCounts[name]].filter(Boolean).join(' ');
+
   const actions = (
     <>
       {isSearchable && (
@@ -79,7 +85,7 @@ export function MessagesScreen({
       <Column style={styles.controls}>
         {sections.length > 1 && (
           <SegmentedControl
-            options={sections.map(value => ({ value, label: t(`messages.sections.${value}`) }))}
+            options={sections.map(value => ({ value, label: getSectionLabel(value) }))}
             value={section}
             onChange={value => navigation.dispatch(CommonActions.setParams({ section: value }))}
           />

@@ -56,6 +56,7 @@ export async function startCachePersistence(
     maxAge: CACHE_MAX_AGE_MS,
     hydrateOptions: { defaultOptions: { queries: PERSISTED } },
     dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: query => query.meta?.isPersisted === true && query.state.data !== undefined,
     },
   });

@@ -1,4 +1,4 @@
-import { useFormatters } from '../../utils/useFormatters';
+import { useFormatters } from './useFormatters';
 
 /** Returns a formatter for a list row: "16:20" today, and the day before that. */
 export function useListTime(): (instant: string) => string {
