@@ -13,7 +13,9 @@ test('an edit to 37.8 °C flags the check-in and sends the teacher a push', asyn
   await studentPage.getByLabel('Temperature').fill('37.8');
   await studentPage.getByRole('button', { name: 'Update check-in' }).click();
 
-  await expect(teacherPage.getByText('New safety alert')).toBeVisible();
+  await expect
+    .poll(() => teacherPage.evaluate(() => window.previewNotifications.displayed))
+    .toMatchObject([{ channelId: 'safety', title: 'New safety alert' }]);
   await expect(teacherPage.getByRole('heading', { name: 'Flagged' })).toBeVisible();
   await expect(teacherPage.getByText('37.8 °C', { exact: true })).toBeVisible();
 });
