@@ -31,7 +31,7 @@ test('a student checks in at a phone terminal, which confirms it', async ({
   await (await signInToApi(campus.student)).post('/bookings', { ...request, idempotencyKey: randomUUID() });
   await setClock('2027-03-01T18:02+08:00');
   const studentPage = await openApp(campus.student, '/check-in?method=scan');
-  const terminalPage = await openApp(null, '/terminal-pairing');
+  const terminalPage = await openApp(null);
   const getShownCode = watchCheckInCode(terminalPage);
   await pairPage(terminalPage, await signInToApi(campus.admin), campus.terminals.door.id);
   await expect(terminalPage.getByText('Booked until 19:00')).toBeVisible();
@@ -47,7 +47,7 @@ test('a phone terminal hides its code while offline and reconnects by itself', a
   openApp,
   signInToApi,
 }) => {
-  const page = await openApp(null, '/terminal-pairing');
+  const page = await openApp(null);
   await pairPage(page, await signInToApi(campus.admin), campus.terminals.dorm.id);
   const code = page.getByRole('img', { name: 'Check-in code' });
   await expect(code).toBeVisible();
@@ -64,7 +64,7 @@ test('a phone terminal returns to sign-in when its key is replaced', async ({
   signInToApi,
 }) => {
   const adminApi = await signInToApi(campus.admin);
-  const page = await openApp(null, '/terminal-pairing');
+  const page = await openApp(null);
   await pairPage(page, adminApi, campus.terminals.door.id);
   await expect(page.getByRole('img', { name: 'Check-in code' })).toBeVisible();
 
@@ -79,7 +79,7 @@ test('a phone at a counter charges a pay code', async ({ campus, openApp, signIn
     idempotencyKey: randomUUID(),
     amountCents: 2000,
   });
-  const page = await openApp(null, '/terminal-pairing');
+  const page = await openApp(null);
   await pairPage(page, adminApi, campus.terminals.payment.id);
 
   for (const name of ['1', '4', 'Decimal point', '5'])

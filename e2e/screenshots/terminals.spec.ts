@@ -1,7 +1,7 @@
 import { mergeTests } from '@playwright/test';
 import { createApiClient, setOffline } from '../support/fixtures';
 import { captureScreen, expect, test as screenshotTest } from '../support/screenshots';
-import { pairPage, scanPayload, test as terminalTest } from '../support/terminals';
+import { pairPage, scanPayload, test as terminalTest, watchCheckInCode } from '../support/terminals';
 
 const test = mergeTests(screenshotTest, terminalTest).extend({
   /** The demo school's terminals by name. */
@@ -85,28 +85,59 @@ test('manage terminals', async ({ demo, terminals, openApp, simulator }) => {
   await pressButton(page, 'Register terminal');
   await expect(getHeading(page, 'Terminal registered')).toBeVisible();
   await captureScreen(page, 'terminals-key');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Replace key');
+  await expect(getHeading(page, 'Replace the key of West gate reader?')).toBeVisible();
+  await pressButton(page, 'Replace key');
+  await expect(getHeading(page, 'New key')).toBeVisible();
+  await captureScreen(page, 'terminals-new-key');
 });
 
 test('terminal mode at a door', async ({ campus, openApp, signInToApi }) => {
-  const page = await openApp(null, '/terminal-pairing');
+  const page = await openApp(null);
+  await pressButton(page, 'Use as a terminal');
   await expect(getHeading(page, 'Use as a terminal')).toBeVisible();
   await captureScreen(page, 'terminals-mode-pairing');
+  await pressButton(page, 'Back');
 
   await pairPage(page, await signInToApi(campus.admin), campus.terminals.door.id);
   await expect(page.getByRole('img', { name: 'Check-in code' })).toBeVisible();
   await captureScreen(page, 'terminals-mode-door');
+
   await setOffline(page, true);
   await captureScreen(page, 'terminals-mode-offline');
 });
 
+test('terminal mode at a dorm', async ({ campus, openApp, setClock, signInToApi }) => {
+  await setClock('2027-03-01T21:00+08:00');
+  const studentApi = await signInToApi(campus.student);
+  const page = await openApp(null);
+  const getShownCode = watchCheckInCode(page);
+  await pairPage(page, await signInToApi(campus.admin), campus.terminals.dorm.id);
+  await expect(page.getByRole('img', { name: 'Check-in code' })).toBeVisible();
+
+  const code = (await getShownCode()).split(':').at(-1);
+  await studentApi.post(`/terminals/${campus.terminals.dorm.id}/scan`, { code });
+  await page.getByText('Checked in', { exact: true }).waitFor();
+  await captureScreen(page, 'terminals-mode-confirmation');
+});
+
 test('terminal mode at a counter', async ({ campus, openApp, signInToApi }) => {
-  const page = await openApp(null, '/terminal-pairing');
-  await pairPage(page, await signInToApi(campus.admin), campus.terminals.payment.id);
+  const page = await openApp(null);
+  const [adminApi, studentApi] = await Promise.all([campus.admin, campus.student].map(signInToApi));
+  await pairPage(page, adminApi, campus.terminals.payment.id);
   for (const name of ['1', '4', 'Decimal point', '5', '0']) await pressButton(page, name);
   await captureScreen(page, 'terminals-mode-counter');
 
   await pressButton(page, 'Charge ¥14.50');
-  await scanPayload(page, (await (await signInToApi(campus.student)).post('/card/pay-codes')).body.code);
+  await scanPayload(page, (await studentApi.post('/card/pay-codes')).body.code);
   await expect(getHeading(page, '¥14.50 not paid')).toBeVisible();
   await captureScreen(page, 'terminals-mode-refused');
+
+  await adminApi.post(`/cards/${campus.student.id}/top-ups`, { idempotencyKey: 'top-up', amountCents: 2000 });
+  await pressButton(page, 'Scan again');
+  await scanPayload(page, (await studentApi.post('/card/pay-codes')).body.code);
+  await expect(getHeading(page, 'Paid ¥14.50')).toBeVisible();
+  await captureScreen(page, 'terminals-mode-paid');
 });

@@ -32,9 +32,10 @@ export async function scanPayload(page, payload) {
   await page.evaluate(detail => window.dispatchEvent(new CustomEvent('preview-scan', { detail })), payload);
 }
 
-/** Makes a signed-out page that is on the pairing screen the terminal with `terminalId`. */
+/** Makes a page that is on the sign-in screen the terminal with `terminalId`. */
 export async function pairPage(page, adminApi, terminalId) {
   const { body } = await adminApi.post(`/terminals/${terminalId}/pairing-code`);
+  await page.getByRole('button', { name: 'Use as a terminal' }).click();
   await page.getByRole('button', { name: 'Scan pairing code' }).click();
   await scanPayload(page, body.qrPayload);
 }

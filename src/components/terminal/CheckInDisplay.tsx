@@ -85,8 +85,8 @@ export function CheckInDisplay(props: { display: Display; currentCode: CurrentCo
             ? t('terminals.mode.pianoRoom', { name: display.title })
             : display.title}
         </Text>
-        <Row justify="center">
-          <LocationBadge display={display} />
+        <Row justify="center" style={styles.status}>
+          {currentCode && <LocationBadge display={display} />}
         </Row>
         <View style={styles.codeArea} onLayout={event => setCodeArea(event.nativeEvent.layout)}>
           <Column gap="lg" style={[styles.code, { width: size }]}>
@@ -125,6 +125,7 @@ export function CheckInDisplay(props: { display: Display; currentCode: CurrentCo
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
+    status: { minHeight: spacing.xxl },
     codeArea: {
       flexGrow: 1,
       minHeight: CODE_SIZE_RANGE.min + spacing.xxl,

@@ -31,7 +31,7 @@ export function PaymentFailure({
         tone="amber"
         title={t('terminals.counter.unconfirmed')}
         message={t('terminals.counter.unconfirmedMessage', { amount: amountText })}
-        action={{ label: t('terminals.counter.checkPayment'), icon: 'refresh', onPress: onResend }}
+        action={{ label: t('terminals.counter.resend'), icon: 'refresh', onPress: onResend }}
       />
     );
   }

@@ -49,10 +49,10 @@ export function ScannerOverlay({ header, children, footer, isPending }: ScannerO
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, pointerEvents: 'box-none' },
-  mask: { flexGrow: 1, backgroundColor: fixedColors.scrim, pointerEvents: 'box-none' },
+  mask: { flex: 1, backgroundColor: fixedColors.scrim, pointerEvents: 'box-none' },
   top: { minHeight: 96, paddingHorizontal: spacing.sm },
   middle: { flexDirection: 'row', height: VIEWFINDER_SIZE, flexShrink: 1, pointerEvents: 'none' },
-  bottom: { minHeight: 190, paddingTop: spacing.xxl, paddingHorizontal: spacing.xxl },
+  bottom: { flex: 1.25, minHeight: 190, paddingTop: spacing.xxl, paddingHorizontal: spacing.xxl },
   viewfinder: { width: VIEWFINDER_SIZE, alignItems: 'center', justifyContent: 'center' },
   dimmed: { backgroundColor: fixedColors.scrim },
   corner: { position: 'absolute', width: 40, height: 40, borderColor: fixedColors.emerald },

@@ -14,6 +14,9 @@ export const terminalScreens = {
   EditTerminal: EditTerminalScreen,
 };
 
-export const signedOutTerminalScreens = { TerminalPairing: TerminalPairingScreen };
+export const signedOutTerminalScreens = {
+  // Without a link, so that the navigator starts at sign-in when terminal mode ends.
+  TerminalPairing: { screen: TerminalPairingScreen, linking: null },
+};
 
 export const terminalNotificationTargets: NotificationTargets = {};

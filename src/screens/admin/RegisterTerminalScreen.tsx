@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ResultView, ScreenContent, ScreenLayout } from '../../components/common';
+import { Button, IconTile, Row, ScreenContent, ScreenLayout, Text } from '../../components/common';
 import { TerminalForm } from '../../components/terminal/TerminalForm';
 import { TerminalKeyCard } from '../../components/terminal/TerminalKeyCard';
 import { useRegisterTerminal } from '../../services/terminals';
@@ -34,11 +34,13 @@ export function RegisterTerminalScreen({
       footer={<Button label={t('common.done')} onPress={openDetail} />}
     >
       <ScreenContent>
-        <ResultView
-          icon="key"
-          title={t('terminals.key.registered')}
-          message={t('terminals.key.registeredMessage')}
-        />
+        <Row>
+          <IconTile icon="checkmark-circle" tone="green" size={52} />
+          <Text role="heading" variant="figure">
+            {t('terminals.key.registered')}
+          </Text>
+        </Row>
+        <Text color="muted">{t('terminals.key.registeredMessage')}</Text>
         <TerminalKeyCard credentials={credentials} />
       </ScreenContent>
     </ScreenLayout>

@@ -19,7 +19,8 @@ describe('pairing', () => {
   test("stores the terminal's key in the keystore and shows its code", async () => {
     const server = createFakeServer();
     const terminal = server.createTerminal();
-    const device = launchApp(createFakeDevice(server), 'terminal-pairing');
+    const device = launchApp(createFakeDevice(server));
+    await pressControl('Use as a terminal');
     await pressControl('Scan pairing code');
     await scanPayload(`campanile:pair:${terminal.pairingCode}`);
     expect(await screen.findByLabelText('Check-in code')).toBeOnTheScreen();
@@ -27,7 +28,8 @@ describe('pairing', () => {
   });
 
   test('explains a used pairing code', async () => {
-    launchApp(createFakeDevice(createFakeServer()), 'terminal-pairing');
+    launchApp(createFakeDevice(createFakeServer()));
+    await pressControl('Use as a terminal');
     await pressControl('Scan pairing code');
     await scanPayload('campanile:pair:used');
     expect(await screen.findByText(/has expired or was already used/)).toBeOnTheScreen();
@@ -122,7 +124,7 @@ describe('at a counter', () => {
 
   test('repeats an unconfirmed payment with the same idempotency key', async () => {
     const requestBodies = await chargePayCode([new Refusal(503, 'SERVICE_UNAVAILABLE'), null]);
-    await pressControl('Check payment');
+    await pressControl('Send again');
     await waitFor(() => expect(requestBodies).toHaveLength(2));
     expect(requestBodies[1]).toEqual(requestBodies[0]);
   });
