@@ -49,7 +49,7 @@ export const card: typeof english = {
     exportSubtitle: '按月导出表格',
     month: '月份',
     people: '人员',
-    viewRecorded: '查看这些交易会记入审计日志。',
+    viewRecorded: '本次查看会记入审计日志。',
     topUp: '充值',
     topUpTitle: '为{{name}}充值',
     topUpMessage: '登记学校已收到的款项。',

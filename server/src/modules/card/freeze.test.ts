@@ -1,3 +1,4 @@
+import { generateKeyPairSync, sign } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createCardFixture } from '../../../test/support/card-fixture.ts';
@@ -47,6 +48,16 @@ test('accepts spends again after unfreezing with the password', async () => {
   const { student, chargeCard } = await createFrozenFixture();
   expect((await student.post('/card/unfreeze', { password: TEST_PASSWORD })).body.status).toBe('active');
   expect((await chargeCard(100)).status).toBe(201);
+});
+
+test('unfreezes with a signature from the enrolled biometric key', async () => {
+  const { student } = await createFrozenFixture();
+  const keys = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const publicKey = keys.publicKey.export({ type: 'spki', format: 'der' }).toString('base64');
+  await student.put('/me/biometric-key', { password: TEST_PASSWORD, publicKey });
+  const { challenge } = (await student.post('/auth/challenges')).body;
+  const signature = sign('sha256', Buffer.from(challenge), keys.privateKey).toString('base64');
+  expect((await student.post('/card/unfreeze', { challenge, signature })).body.status).toBe('active');
 });
 
 test.each([
