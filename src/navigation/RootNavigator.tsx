@@ -1,16 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import {
-  createNavigationContainerRef,
-  createStaticNavigation,
-  DarkTheme,
-  DefaultTheme,
-} from '@react-navigation/native';
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { BiometricLockGate } from '../components/auth/BiometricLockGate';
+import { NotificationDelivery } from '../components/safety/NotificationDelivery';
 import { AccountContext } from '../services/account';
 import { useAppSelector } from '../store';
 import { useTheme } from '../theme';
+import { navigationRef } from './navigationRef';
 import { SessionEffects } from './SessionEffects';
 import { authScreens } from './stacks/authScreens';
 import { adminScreens } from './stacks/adminScreens';
@@ -86,8 +83,9 @@ export function AppNavigator(): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background, card, text, border } };
   return (
     <AccountContext value={account}>
+      {account && <NotificationDelivery />}
       <BiometricLockGate>
-        <Navigation theme={theme} linking={account ? SIGNED_IN_LINKING : LINKING} />
+        <Navigation ref={navigationRef} theme={theme} linking={account ? SIGNED_IN_LINKING : LINKING} />
       </BiometricLockGate>
     </AccountContext>
   );

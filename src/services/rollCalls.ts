@@ -79,13 +79,12 @@ export function useEndRollCall(id: string): ApiMutation<void, RollCall> {
   });
 }
 
-export function useMarkEntry(
-  id: string,
-  userId: string,
-): ApiMutation<RequestBody<'markRollCallEntry'>, RollCallEntry> {
+export type EntryMark = RequestBody<'markRollCallEntry'> & { userId: string };
+
+export function useMarkEntry(id: string): ApiMutation<EntryMark, RollCallEntry> {
   const api = useApi();
   return useApiMutation({
-    mutationFn: body =>
+    mutationFn: ({ userId, ...body }) =>
       getData(api.PUT('/roll-calls/{id}/entries/{userId}', { params: { path: { id, userId } }, body })),
     invalidates: ['rollCalls'],
   });

@@ -1,18 +1,20 @@
 import type { Schema } from '../../src/types/api';
 
+/** A user's inbox is what the fake `PushGateway` recorded for them. */
 export function registerNotificationRoutes(server) {
-  const inboxes = new Map<string, Schema<'InboxItem'>[]>();
+  /** By notification id. Each fake notification has one recipient. */
+  const readTimes = new Map();
   /** By user id, how many notifications preceded the registration. */
   const registrationIndexes = new Map();
-  const getInbox = userId => inboxes.get(userId) ?? [];
+
+  const getInbox = (userId): Schema<'InboxItem'>[] =>
+    server.push.sends
+      .filter(send => send.userId === userId)
+      .map(({ payload }) => ({ ...payload, readAt: readTimes.get(payload.id) ?? null }));
   const isUnread = item => item.readAt === null;
   const countUnread = user => getInbox(user.id).filter(isUnread).length;
-  const markRead = items => items.forEach(item => (item.readAt = server.now.toISOString()));
-
-  server.getInbox = getInbox;
-  server.push.onReceive((notification, userId) =>
-    inboxes.set(userId, [...getInbox(userId), { ...notification, readAt: null }]),
-  );
+  const markRead = id => void readTimes.set(id, server.now.toISOString());
+  Object.assign(server, { getInbox, markNotificationRead: markRead });
 
   server.route('GET', '/notifications', ({ user, query }) => ({
     items: getInbox(user.id)
@@ -21,10 +23,10 @@ export function registerNotificationRoutes(server) {
     nextCursor: null,
   }));
   server.route('GET', '/notifications/unread-count', ({ user }) => ({ unreadCount: countUnread(user) }));
-  server.route('POST', '/notifications/read-all', ({ user }) => markRead(getInbox(user.id)));
-  server.route('POST', '/notifications/:id/read', ({ user, params }) =>
-    markRead(getInbox(user.id).filter(({ id }) => id === params.id)),
+  server.route('POST', '/notifications/read-all', ({ user }) =>
+    getInbox(user.id).forEach(({ id }) => markRead(id)),
   );
+  server.route('POST', '/notifications/:id/read', ({ params }) => markRead(params.id));
   server.route('PUT', '/push/registration', ({ user, body }) => {
     if (!registrationIndexes.has(user.id)) registrationIndexes.set(user.id, getInbox(user.id).length);
     return server.push.register(body.token);

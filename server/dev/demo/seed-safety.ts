@@ -39,8 +39,8 @@ async function seedEndedDrill(demo: DemoSchool): Promise<void> {
     message: 'Fire drill. Leave by the nearest stairs and meet on the sports field.',
   });
 
-  // One statement answers for about 97% of the students, each within 4 minutes.
-  const secondsToAnswer = sql`abs(hashtext(${rollCallEntries.name}) % 240)`;
+  // One statement answers for about 99% of the students, each within 4 minutes.
+  const secondsToAnswer = sql`abs(hashtext(${rollCallEntries.userId}::text) % 240)`;
   await demo.context.db
     .update(rollCallEntries)
     .set({
@@ -49,7 +49,7 @@ async function seedEndedDrill(demo: DemoSchool): Promise<void> {
       receivedAt: addSeconds(startedAt, 2),
       statusChangedAt: sql`${startedAt}::timestamptz + ${secondsToAnswer} * interval '1 second'`,
     })
-    .where(and(eq(rollCallEntries.rollCallId, id), sql`${secondsToAnswer} >= 8`));
+    .where(and(eq(rollCallEntries.rollCallId, id), sql`${secondsToAnswer} >= 2`));
   await answerRollCall(demo.getUserContext(student, addSeconds(startedAt, 48)), id, 'safe');
   for (const markedStudent of demo.students.slice(2, 14)) {
     await markEntry(

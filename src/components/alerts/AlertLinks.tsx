@@ -54,6 +54,16 @@ export function AlertLinks({ alert }: { alert: Alert }): ReactElement {
           onPress={() => navigation.navigate('Chat', { userId: subjectUser.id })}
         />
       )}
+      {details.kind === 'dormAbsence' && (
+        <ListRow
+          icon="bed"
+          tone="amber"
+          title={t('alerts.openRoster')}
+          onPress={() =>
+            navigation.navigate('DormRoster', { buildingId: details.buildingId, date: details.date })
+          }
+        />
+      )}
       {details.kind === 'terminalsOffline' && (
         <ListRow
           icon="hardware-chip"

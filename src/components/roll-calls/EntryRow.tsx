@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMarkEntry, type RollCallEntry } from '../../services/rollCalls';
+import type { RollCallEntry } from '../../services/rollCalls';
 import { joinDetails } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
-import { Avatar, Badge, Column, ErrorBanner, IconButton, ListRow, OptionSheet, Row } from '../common';
+import { Avatar, Badge, IconButton, ListRow, Row } from '../common';
 import { STATUS_TONES } from './rollCallText';
-
-const MARKS = ['safe', 'needsHelp', 'unaccounted'] as const;
 
 function useEntrySubtitle(entry: RollCallEntry): string {
   const { t } = useTranslation();
@@ -31,19 +29,25 @@ function useEntrySubtitle(entry: RollCallEntry): string {
 }
 
 interface EntryRowProps {
-  rollCallId: string;
   entry: RollCallEntry;
   canMark: boolean;
+  /** The student whose mark is being saved. */
+  pendingUserId: string | undefined;
+  onMarkSafe(): void;
+  onPress(): void;
 }
 
-export function EntryRow({ rollCallId, entry, canMark }: EntryRowProps): ReactElement {
+export function EntryRow({
+  entry,
+  canMark,
+  pendingUserId,
+  onMarkSafe,
+  onPress,
+}: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const markEntry = useMarkEntry(rollCallId, entry.userId);
   const subtitle = useEntrySubtitle(entry);
   const { userId, name, status } = entry;
-  // The status when the sheet opened: a need for help that arrives under the open sheet has not been seen.
-  const [sheetStatus, setSheetStatus] = useState<RollCallEntry['status'] | null>(null);
   const hasQuickMark = canMark && status === 'unaccounted';
 
   const actions = (
@@ -61,37 +65,24 @@ export function EntryRow({ rollCallId, entry, canMark }: EntryRowProps): ReactEl
           icon="checkmark-circle-outline"
           color="green"
           label={t('safety.rollCall.markSafe', { name })}
-          isPending={markEntry.isPending}
-          onPress={() => markEntry.submit({ status: 'safe', previousStatus: status })}
+          isPending={pendingUserId === userId}
+          disabled={pendingUserId !== undefined}
+          onPress={onMarkSafe}
         />
       )}
     </Row>
   );
 
   return (
-    <Column gap="none">
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={subtitle}
-        trailing={
-          !hasQuickMark && (
-            <Badge tone={STATUS_TONES[status]} label={t(`safety.rollCall.statuses.${status}`)} />
-          )
-        }
-        action={(entry.canLocate || hasQuickMark) && actions}
-        onPress={canMark ? () => setSheetStatus(status) : undefined}
-      />
-      <ErrorBanner error={markEntry.error} />
-      {sheetStatus && (
-        <OptionSheet
-          title={t('safety.rollCall.markTitle', { name })}
-          options={MARKS.map(value => ({ value, label: t(`safety.rollCall.statuses.${value}`) }))}
-          value={sheetStatus === 'onLeave' ? null : sheetStatus}
-          onChange={mark => markEntry.submit({ status: mark, previousStatus: sheetStatus })}
-          onClose={() => setSheetStatus(null)}
-        />
-      )}
-    </Column>
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={subtitle}
+      trailing={
+        !hasQuickMark && <Badge tone={STATUS_TONES[status]} label={t(`safety.rollCall.statuses.${status}`)} />
+      }
+      action={(entry.canLocate || hasQuickMark) && actions}
+      onPress={canMark ? onPress : undefined}
+    />
   );
 }

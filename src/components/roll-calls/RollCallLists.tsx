@@ -1,12 +1,31 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRollCallEntries, type EntryFilter } from '../../services/rollCalls';
+import {
+  useMarkEntry,
+  useRollCallEntries,
+  type EntryFilter,
+  type EntryMark,
+  type RollCallEntry,
+} from '../../services/rollCalls';
 import type { Schema } from '../../types/api';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
-import { Chip, HorizontalStrip, QueryList, SearchField, type QueryResult } from '../common';
+import {
+  Button,
+  Chip,
+  ErrorBanner,
+  HorizontalStrip,
+  OptionSheet,
+  QueryList,
+  SearchField,
+  Sheet,
+  showToast,
+  type QueryResult,
+} from '../common';
 import { EntryRow } from './EntryRow';
 import { ENTRY_STATUSES, getStatusCount, type EntryStatus } from './rollCallText';
 import { ClassTotalsRow } from './RollCallTotals';
+
+const MARKS: EntryMark['status'][] = ['safe', 'needsHelp', 'unaccounted'];
 
 interface ListProps {
   report: Schema<'RollCallReport'>;
@@ -48,6 +67,16 @@ export function StudentList({
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const entriesQuery = useRollCallEntries(report.id, search ? { search } : { status, className });
+  const markEntry = useMarkEntry(report.id);
+  // Both are snapshots, because a live update can remove a row while its sheet or its refusal is showing.
+  const [selectedEntry, setSelectedEntry] = useState<RollCallEntry | null>(null);
+  const [markedEntry, setMarkedEntry] = useState<RollCallEntry | null>(null);
+
+  const submitMark = (entry: RollCallEntry, mark: EntryMark['status']): void => {
+    const confirmation = `${entry.name} · ${t(`safety.rollCall.statuses.${mark}`)}`;
+    const input = { userId: entry.userId, status: mark, previousStatus: entry.status };
+    if (markEntry.submit(input, { onSuccess: () => showToast(confirmation) })) setMarkedEntry(entry);
+  };
   const refetchAll = (): Promise<unknown> => Promise.all([entriesQuery.refetch(), reportQuery.refetch()]);
 
   const filters = (
@@ -67,32 +96,57 @@ export function StudentList({
   );
 
   return (
-    <QueryList
-      query={{ ...entriesQuery, refetch: refetchAll }}
-      items={entriesQuery.data}
-      getKey={entry => entry.userId}
-      renderItem={entry => <EntryRow rollCallId={report.id} entry={entry} canMark={report.canMark} />}
-      header={
-        <>
-          {header}
-          <SearchField
-            placeholder={t('safety.rollCall.search')}
-            value={searchText}
-            onChangeText={setSearchText}
+    <>
+      <QueryList
+        query={{ ...entriesQuery, refetch: refetchAll }}
+        items={entriesQuery.data}
+        getKey={entry => entry.userId}
+        renderItem={entry => (
+          <EntryRow
+            entry={entry}
+            canMark={report.canMark}
+            pendingUserId={markEntry.isPending ? markedEntry?.userId : undefined}
+            onMarkSafe={() => submitMark(entry, 'safe')}
+            onPress={() => setSelectedEntry(entry)}
           />
-          {!search && filters}
-        </>
-      }
-      empty={
-        search
-          ? {
-              icon: 'search',
-              tone: 'neutral',
-              title: t('common.noMatches'),
-              message: t('common.noMatchesMessage'),
-            }
-          : { icon: 'people', tone: 'neutral', title: t(`safety.rollCall.emptyStatuses.${status}`) }
-      }
-    />
+        )}
+        header={
+          <>
+            {header}
+            <SearchField
+              placeholder={t('safety.rollCall.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            {!search && filters}
+          </>
+        }
+        empty={
+          search
+            ? {
+                icon: 'search',
+                tone: 'neutral',
+                title: t('common.noMatches'),
+                message: t('common.noMatchesMessage'),
+              }
+            : { icon: 'people', tone: 'neutral', title: t(`safety.rollCall.emptyStatuses.${status}`) }
+        }
+      />
+      {selectedEntry && (
+        <OptionSheet
+          title={t('safety.rollCall.markTitle', { name: selectedEntry.name })}
+          options={MARKS.map(value => ({ value, label: t(`safety.rollCall.statuses.${value}`) }))}
+          value={selectedEntry.status === 'onLeave' ? null : selectedEntry.status}
+          onChange={mark => submitMark(selectedEntry, mark)}
+          onClose={() => setSelectedEntry(null)}
+        />
+      )}
+      {markEntry.error && (
+        <Sheet title={t('safety.rollCall.notMarked', { name: markedEntry?.name })} onClose={markEntry.reset}>
+          <ErrorBanner error={markEntry.error} />
+          <Button variant="secondary" label={t('common.done')} onPress={markEntry.reset} />
+        </Sheet>
+      )}
+    </>
   );
 }

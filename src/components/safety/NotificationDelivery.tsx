@@ -1,10 +1,9 @@
-import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../device/DeviceContext';
-import type { NotificationData } from '../../device/notifications';
+import { navigationRef } from '../../navigation/navigationRef';
 import { getNotificationTarget } from '../../navigation/notificationTargets';
 import {
   runInBackground,
@@ -16,7 +15,6 @@ import { catchUpNotifications, receiveNotification } from '../../services/push/d
 import { createPushGateway } from '../../services/push/gateway';
 import { useRuntime } from '../../services/runtime';
 import type { Schema } from '../../types/api';
-import { useOpenNotification } from './useOpenNotification';
 
 function useNotificationSetup(): void {
   const { notifications } = useDevice();
@@ -31,11 +29,10 @@ function useNotificationSetup(): void {
 
 function useLiveNotifications(): void {
   const runtime = useRuntime();
-  const navigationContainer = useContext(NavigationContainerRefContext);
   const markRead = useMarkNotificationRead();
 
   const handleNotification = useEffectEvent((notification: Schema<'Notification'>): void => {
-    const route = navigationContainer?.getCurrentRoute();
+    const route = navigationRef.current?.getCurrentRoute();
     const target = getNotificationTarget(notification);
     const isInOpenChat =
       notification.category === 'messages' &&
@@ -78,29 +75,11 @@ function useAppBadge(): void {
   }, [notifications, unreadCount]);
 }
 
-function useNotificationPresses(): void {
-  const { notifications } = useDevice();
-  const openNotification = useOpenNotification();
-  const openLink = useLinkTo();
-  // The press that launched the app arrives before the navigator is ready. State defers it by one commit.
-  const [press, setPress] = useState<NotificationData | null>(null);
-  useEffect(() => notifications.subscribeToPresses(data => setPress({ ...data })), [notifications]);
-
-  const openPress = useEffectEvent(({ link, notification }: NotificationData): void => {
-    if (link) openLink(`/${link}`);
-    else if (notification) openNotification(JSON.parse(notification));
-  });
-  useEffect(() => {
-    if (press) openPress(press);
-  }, [press]);
-}
-
-/** Connects the signed-in user's notifications to the phone. */
+/** Connects the signed-in user's notifications to the phone. It also runs while the app is locked. */
 export function NotificationDelivery(): null {
   useNotificationSetup();
   useLiveNotifications();
   useCatchUp();
   useAppBadge();
-  useNotificationPresses();
   return null;
 }

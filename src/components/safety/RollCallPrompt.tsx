@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useActiveRollCalls, useRollCallReceipt, type ActiveRollCall } from '../
 import { fixedColors, gradients, radii, spacing, useStyles, type Palette } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
+import { LockCoverContext } from '../auth/BiometricLockGate';
 import { Button, Column, Icon, Text } from '../common';
 import { RollCallAnswerButtons } from '../roll-calls/RollCallAnswerButtons';
 import { getRollCallGradient, getRollCallScope, getRollCallTitle } from '../roll-calls/rollCallText';
@@ -17,6 +18,7 @@ function PromptModal({ rollCall, onDismiss }: { rollCall: ActiveRollCall; onDism
   const { Gradient, haptics } = useDevice();
   const insets = useSafeAreaInsets();
   const styles = useStyles(buildStyles);
+  const isCovered = useContext(LockCoverContext);
   useRollCallReceipt(rollCall);
   useEffect(() => {
     Keyboard.dismiss();
@@ -24,7 +26,7 @@ function PromptModal({ rollCall, onDismiss }: { rollCall: ActiveRollCall; onDism
   }, [haptics]);
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+    <Modal visible={!isCovered} statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       <Gradient colors={gradients[getRollCallGradient(rollCall)]} direction="diagonal" style={styles.screen}>
         <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.content}>
           <View style={styles.halo}>

@@ -2,12 +2,12 @@ export const alerts = {
   title: 'Safety alerts',
   detailTitle: 'Safety alert',
   urgent: 'Urgent',
-  tabs: { open: 'Open', acknowledged: 'In hand', resolved: 'Resolved' },
+  tabs: { open: 'Open', acknowledged: 'In progress', resolved: 'Resolved' },
   statuses: { open: 'Open', acknowledged: 'Acknowledged', resolved: 'Resolved' },
   empty: {
     open: { title: 'All clear', message: 'No alert is waiting for you. New ones appear here at once.' },
     acknowledged: {
-      title: 'Nothing in hand',
+      title: 'Nothing in progress',
       message: 'An acknowledged alert stays here until it is resolved.',
     },
     resolved: { title: 'No resolved alerts', message: 'Resolved alerts are kept here with what was done.' },

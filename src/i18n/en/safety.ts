@@ -128,6 +128,7 @@ export const safety = {
     answeredSafe: 'says they are safe',
     locate: 'Show last zone of {{name}}',
     markSafe: 'Mark {{name}} safe',
+    notMarked: '{{name}} was not marked',
     markTitle: 'Mark {{name}} as',
     end: 'End roll call',
     endTitle: 'End this roll call?',

@@ -123,6 +123,7 @@ export const safety: typeof english = {
     answeredSafe: '本人称已安全',
     locate: '查看 {{name}} 最后出现的区域',
     markSafe: '将 {{name}} 标为安全',
+    notMarked: '未能标记 {{name}}',
     markTitle: '将 {{name}} 标为',
     end: '结束点名',
     endTitle: '结束本次点名？',
