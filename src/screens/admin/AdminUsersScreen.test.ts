@@ -124,6 +124,7 @@ test('a locked account can be unlocked', async () => {
   });
   await openStudent();
   await pressControl(/Locked until 09:15/);
+  await screen.findByText('Unlock Lin Yue?');
   await pressControl('Unlock account');
 
   await waitFor(() => expect(student.status).toBe('active'));
