@@ -29,7 +29,7 @@ function ClassSelectSheet({
           placeholder={t('admin.classes.search')}
         />
       </Column>
-      <Button compact label={t('common.done')} onPress={onClose} />
+      <Button variant="link" label={t('common.done')} onPress={onClose} />
     </Row>
   );
   return (
