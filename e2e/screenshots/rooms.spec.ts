@@ -13,3 +13,11 @@ test('room management', async ({ demo, openApp }) => {
   await expect(page.getByRole('button', { name: 'Close room' })).toBeVisible();
   await captureScreen(page, 'rooms-close');
 });
+
+test('no rooms', async ({ campus, openApp, signInToApi }) => {
+  const api = await signInToApi(campus.admin);
+  await api.put(`/rooms/${campus.rooms.lab.id}`, { ...campus.rooms.lab, kind: 'piano' });
+  const page = await openApp(campus.admin, '/labs');
+  await expect(page.getByRole('button', { name: 'Add room' })).toBeVisible();
+  await captureScreen(page, 'rooms-empty');
+});

@@ -85,6 +85,8 @@ const server = await startServer({
         http.json(await createCampus(dependencies.db, await http.req.json())),
       )
       .post('/test/demo', async http => {
+        // An earlier test may have changed the demo school, or moved the clock past its bookings.
+        await dependencies.db.execute('truncate schools cascade');
         await seedDemoSchool(dependencies);
         return http.body(null, 204);
       }),

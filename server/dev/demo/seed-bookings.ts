@@ -127,6 +127,8 @@ async function seedLabBookings(demo: DemoSchool): Promise<void> {
 async function seedLessons(demo: DemoSchool): Promise<void> {
   const lessons = [
     { title: 'Grade 10 biology practical', ...buildSlotRange(demo, 'Biology Lab', 1, 4, 3) },
+    { title: 'Grade 10 chemistry practical', ...buildSlotRange(demo, 'Chemistry Lab 2', 1, 13, 4) },
+    { title: 'Mechanics experiments', ...buildSlotRange(demo, 'Physics Lab 1', 1, 8, 3) },
     { title: 'Choir accompaniment', ...buildSlotRange(demo, 'P4', 2, 5) },
   ];
   for (const lesson of lessons) {

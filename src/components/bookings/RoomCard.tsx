@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-import { Card, Column, Icon, IconTile, Row, Text, Touchable } from '../common';
+import { Badge, Card, Column, Icon, IconTile, Row, Text, Touchable } from '../common';
 import { ROOM_ICONS } from './appearance';
 import { SlotGrid, SlotSummary, type DisplayedSlot } from './SlotGrid';
 
@@ -38,13 +38,14 @@ export function RoomCard({
           <Row>
             <IconTile {...ROOM_ICONS[room.kind]} />
             <Column gap="none" fill>
-              <Text variant="bodyStrong">{room.name}</Text>
-              <Text variant="caption" color="muted">
-                {joinDetails(
-                  room.location,
-                  room.kind === 'lab' && t('bookings.capacity', { count: room.capacity }),
-                  status,
+              <Row wrap gap="sm">
+                <Text variant="bodyStrong">{room.name}</Text>
+                {room.kind === 'lab' && (
+                  <Badge tone="teal" label={t('bookings.capacity', { count: room.capacity })} />
                 )}
+              </Row>
+              <Text variant="caption" color="muted">
+                {joinDetails(room.location, status)}
               </Text>
             </Column>
             {room.open && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />}

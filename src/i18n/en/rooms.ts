@@ -25,9 +25,6 @@ export const rooms = {
   close: 'Close room',
   keepOpen: 'Keep open',
   noAffectedBookings: 'No bookings are affected. Nobody can book the room until you open it again.',
-  affectedBookings_one: 'This booking will be cancelled, and its holder notified.',
-  affectedBookings_other: 'These {{count}} bookings will be cancelled, and their holders notified.',
-  moreBookings: 'and {{remainingCount}} more',
   errors: {
     ROOM_HAS_BOOKINGS: 'The kind cannot change while the room has bookings. Close the room first.',
     ROOM_BOOKINGS_CHANGED: 'More bookings have been made. Check the list and try again.',

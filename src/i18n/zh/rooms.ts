@@ -27,9 +27,6 @@ export const rooms: typeof english = {
   close: '关闭房间',
   keepOpen: '保持开放',
   noAffectedBookings: '没有受影响的预约。重新开放前无法预约该房间。',
-  affectedBookings_one: '以下 {{count}} 个预约将被取消，并通知预约人。',
-  affectedBookings_other: '以下 {{count}} 个预约将被取消，并通知预约人。',
-  moreBookings: '另有 {{remainingCount}} 个',
   errors: {
     ROOM_HAS_BOOKINGS: '房间仍有预约，无法更改类型。请先关闭房间。',
     ROOM_BOOKINGS_CHANGED: '有新的预约，请核对列表后重试。',

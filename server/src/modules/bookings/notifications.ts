@@ -34,6 +34,6 @@ export async function sendBookingNotification(
   await notifyUsers(context, recipientIds, {
     kind,
     subjectId: booking.id,
-    params: { roomName, startsAt: booking.startsAt.toISOString(), ...params },
+    params: { roomName, ...params },
   });
 }
