@@ -11,7 +11,8 @@ import { createApp, type AppDependencies } from './http/app.ts';
 import { startJobWorker } from './jobs/worker.ts';
 import { createLogger } from './logger.ts';
 import { startMetricsServer } from './metrics.ts';
-import { createEventPublisher, createSocketServer } from './realtime/socket-server.ts';
+import { createEventPublisher } from './realtime/event-publisher.ts';
+import { createSocketServer } from './realtime/socket-server.ts';
 
 const SOCKET_POOL_SIZE = 4;
 /** Longer than a reverse proxy's idle timeout, so that the proxy is the side that closes a connection. */

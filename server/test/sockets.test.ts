@@ -35,8 +35,8 @@ async function recordEvents(user) {
   await once(socket, 'connect');
   return async () => {
     // A socket receives events in order, so everything published earlier arrives before this marker.
-    server.dependencies.events.publish([channels.user(user.id)], 'marker', {});
-    await once(socket, 'marker');
+    server.dependencies.events.publish([channels.user(user.id)], 'changed', { topic: 'marker' });
+    await new Promise(resolve => socket.on('changed', ({ topic }) => topic === 'marker' && resolve()));
     return eventNames.slice(0, -1);
   };
 }

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { closeDueNights } from '../../src/modules/dorm/close-nights.ts';
 import { markResidents } from '../../src/modules/dorm/mark-residents.ts';
-import { selectUnrecordedResidents } from '../../src/modules/dorm/roster-source.ts';
+import { getRosterParameters, selectUnrecordedResidents } from '../../src/modules/dorm/roster-source.ts';
 import { getFirstOpenNightDate, getNight, type Night } from '../../src/modules/dorm/rules.ts';
 import { dormBuildings, dormChecks } from '../../src/modules/dorm/tables.ts';
 import { addCalendarDays } from '../../src/utils/school-time.ts';
@@ -19,7 +19,11 @@ const TONIGHT_PENDING_INDEXES = [0, 3, 4, 18, 52, 101, 140];
 async function insertScans(demo: DemoSchool, night: Night, skippedIndexes: number[]): Promise<void> {
   const { context, students } = demo;
   const skippedIds = skippedIndexes.map(index => getItem(students, index).id);
-  const residents = await selectUnrecordedResidents(context, night, undefined);
+  const residents = await selectUnrecordedResidents(
+    context.db,
+    getRosterParameters(context, night),
+    undefined,
+  );
   const checks = residents
     .filter(resident => resident.status !== 'leave' && !skippedIds.includes(resident.userId))
     .map(resident => {

@@ -38,6 +38,8 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Compiling a query takes longer than any of ours takes to run.
+    options: '-c jit=off',
   });
   // A connection that fails without an 'error' listener terminates the process.
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection failed');

@@ -6,7 +6,7 @@ import { ApiError } from '../http/errors.ts';
 import type { Logger } from '../logger.ts';
 import { authenticateUser } from '../modules/auth/sessions.ts';
 import { authenticateTerminal } from '../modules/terminals/authentication.ts';
-import { channels, type EventPublisher } from './events.ts';
+import { channels } from './events.ts';
 
 async function listCallerChannels(db: Database, credentials: Record<string, unknown>): Promise<string[]> {
   if (typeof credentials.terminalKey === 'string') {
@@ -56,39 +56,4 @@ export function createSocketServer(pool: pg.Pool, db: Database, logger: Logger):
     }
   });
   return io;
-}
-
-/** The adapter encodes large events with MessagePack and small ones with JSON. This makes dates strings in both. */
-function toJsonValue(payload: object): unknown {
-  return JSON.parse(JSON.stringify(payload));
-}
-
-/** Limits the refetches that one event causes to 500 a second in each process. */
-const SPREAD_MS_PER_SOCKET = 2;
-
-export function createEventPublisher(io: Server): EventPublisher {
-  // socket.io treats an empty room list as "every client", hence the length checks.
-  return {
-    publish(channelNames, name, payload) {
-      if (channelNames.length === 0) return;
-      const { rooms } = io.of('/').adapter;
-      const socketCount = channelNames.reduce(
-        (sum, channelName) => sum + (rooms.get(channelName)?.size ?? 0),
-        0,
-      );
-      io.to(channelNames).emit(name, toJsonValue(payload), { spreadMs: socketCount * SPREAD_MS_PER_SOCKET });
-    },
-    disconnect(channelNames) {
-      if (channelNames.length > 0) io.in(channelNames).disconnectSockets(true);
-    },
-    publishWithAck: (channelName, name, payload, timeoutMs) =>
-      new Promise(resolve => {
-        // On a timeout, `responses` still holds the acknowledgements that arrived.
-        io.to(channelName)
-          .timeout(timeoutMs)
-          .emit(name, toJsonValue(payload), (_error: Error | null, responses: unknown[]) =>
-            resolve(responses.includes(true)),
-          );
-      }),
-  };
 }

@@ -3,23 +3,45 @@ import { TZDate, tzOffset } from '@date-fns/tz';
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
+/** Timezone offsets, and the instants at which they change, are multiples of this. */
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
+const MAX_CACHE_SIZE = 5000;
+
+/** A timezone conversion calls `Intl`, which costs more than the rest of a simple request. */
+function defineCache<Value>(): (key: string, computeValue: () => Value) => Value {
+  const values = new Map<string, Value>();
+  return (key, computeValue) => {
+    const value = values.get(key) ?? computeValue();
+    if (values.size >= MAX_CACHE_SIZE) values.clear();
+    values.set(key, value);
+    return value;
+  };
+}
+const getCachedDate = defineCache<string>();
+const getCachedTime = defineCache<number>();
+
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `timezone`. */
 export function getLocalDate(instant: Date, timezone: string): string {
-  return new Date(instant.getTime() + tzOffset(timezone, instant) * MINUTE_MS).toISOString().slice(0, 10);
+  const time = instant.getTime();
+  return getCachedDate(`${timezone} ${Math.floor(time / OFFSET_STEP_MS)}`, () =>
+    new Date(time + tzOffset(timezone, instant) * MINUTE_MS).toISOString().slice(0, 10),
+  );
 }
 
 /** Returns the instant at which clocks in `timezone` show `minuteOfDay` on `date` (YYYY-MM-DD). */
 export function getLocalInstant(date: string, minuteOfDay: number, timezone: string): Date {
-  const day = new Date(date);
-  const local = new TZDate(
-    day.getUTCFullYear(),
-    day.getUTCMonth(),
-    day.getUTCDate(),
-    0,
-    minuteOfDay,
-    timezone,
-  );
-  return new Date(local.getTime());
+  const time = getCachedTime(`${timezone} ${date} ${minuteOfDay}`, () => {
+    const day = new Date(date);
+    return new TZDate(
+      day.getUTCFullYear(),
+      day.getUTCMonth(),
+      day.getUTCDate(),
+      0,
+      minuteOfDay,
+      timezone,
+    ).getTime();
+  });
+  return new Date(time);
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {

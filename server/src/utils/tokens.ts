@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
@@ -6,5 +6,5 @@ export function generateToken(): string {
 
 /** For high-entropy values only. Passwords use argon2id. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }

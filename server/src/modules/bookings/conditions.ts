@@ -1,4 +1,3 @@
-import { subMinutes } from 'date-fns';
 import { eq, gt, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../../context.ts';
 import { buildSharedClassCondition } from '../classes/queries.ts';
@@ -6,11 +5,11 @@ import { ACTIVE_STATUSES, CHECK_IN_LATE_MINUTES } from './rules.ts';
 import { bookings } from './tables.ts';
 
 /** True while a booking holds its slots and its next deadline is after `now`. See `getCurrentStatus`. */
-export function buildActiveCondition(now: Date): SQL {
+export function buildActiveCondition(now: Date | SQL): SQL {
   return sql`(${inArray(bookings.status, ACTIVE_STATUSES)} and case
     when ${eq(bookings.status, 'pending')} then ${gt(bookings.startsAt, now)}
     when ${eq(bookings.status, 'checkedIn')} or ${isNotNull(bookings.lessonId)} then ${gt(bookings.endsAt, now)}
-    else ${gt(bookings.startsAt, subMinutes(now, CHECK_IN_LATE_MINUTES))} end)`;
+    else ${bookings.startsAt} + make_interval(mins => ${CHECK_IN_LATE_MINUTES}) > ${now} end)`;
 }
 
 export function buildPendingCondition(now: Date): SQL {

@@ -1,6 +1,6 @@
-import { and, asc, count, desc, eq, gt, ne, not, notInArray, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, ne, not, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { SchoolContext, UserContext } from '../../context.ts';
-import { getOnlyRow } from '../../db/client.ts';
+import { definePreparedQuery, getOnlyRow } from '../../db/client.ts';
 import { requireRow } from '../../http/errors.ts';
 import { buildPage, buildTimeCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
 import { getLocalDate } from '../../utils/school-time.ts';
@@ -8,7 +8,7 @@ import { isSchoolClosed } from '../schools/queries.ts';
 import { buildActiveCondition, buildPendingCondition } from './conditions.ts';
 import type { Booking, BookingListQuery, DayBookingListQuery, RoomStatus } from './schemas.ts';
 import { bookings, rooms, type BookingRow, type Room } from './tables.ts';
-import { selectBookings, toBooking } from './view.ts';
+import { buildBookingSelect, selectBookings, toBooking } from './view.ts';
 
 /** A student sees only their own bookings. Teachers and administrators see all of the school's. */
 function buildVisibleBookingCondition({ school, actor }: UserContext, bookingId: string): SQL | undefined {
@@ -61,6 +61,30 @@ export function listBookings(context: UserContext, query: BookingListQuery): Pro
   return query.period === 'upcoming'
     ? listBookingsByStart(context, and(ownCondition, activeCondition), query, 'asc')
     : listBookingsByStart(context, and(ownCondition, not(activeCondition)), query, 'desc');
+}
+
+const getUpcomingQuery = definePreparedQuery(db =>
+  // Nobody approves their own booking.
+  buildBookingSelect(db, sql`false`)
+    .where(
+      and(
+        eq(bookings.userId, sql.placeholder('userId')),
+        buildActiveCondition(sql`${sql.placeholder('now')}`),
+      ),
+    )
+    .orderBy(bookings.startsAt)
+    .limit(sql.placeholder('limit'))
+    .prepare('list_upcoming_bookings'),
+);
+
+/** The caller's first `limit` upcoming bookings, from a prepared statement. */
+export async function listUpcomingBookings(context: UserContext, limit: number): Promise<Booking[]> {
+  const rows = await getUpcomingQuery(context.db).execute({
+    userId: context.actor.id,
+    now: context.now,
+    limit,
+  });
+  return rows.map(row => toBooking(context, row));
 }
 
 /** Lists every user's bookings on a date, except the cancelled and rejected ones. */

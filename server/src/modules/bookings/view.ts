@@ -1,6 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { UserContext } from '../../context.ts';
+import type { Database } from '../../db/client.ts';
 import { isTerminalOnline } from '../terminals/queries.ts';
 import { terminals, type Terminal } from '../terminals/tables.ts';
 import { userSummaryColumns } from '../users/queries.ts';
@@ -24,7 +25,11 @@ const supervisors = alias(users, 'supervisors');
 
 /** Starts a query whose rows `toBooking` accepts. The caller adds the school or user condition. */
 export function selectBookings(context: UserContext) {
-  return context.db
+  return buildBookingSelect(context.db, buildApproverCondition(context.actor));
+}
+
+export function buildBookingSelect(db: Database, approverCondition: SQL) {
+  return db
     .select({
       booking: bookings,
       room: roomColumns,
@@ -32,7 +37,7 @@ export function selectBookings(context: UserContext) {
       terminal: { id: terminals.id, lastSeenAt: terminals.lastSeenAt },
       approverName: approvers.name,
       checkedInByName: supervisors.name,
-      isApprover: sql<boolean>`${buildApproverCondition(context.actor)}`,
+      isApprover: sql<boolean>`${approverCondition}`,
     })
     .from(bookings)
     .innerJoin(rooms, eq(rooms.id, bookings.roomId))

@@ -9,7 +9,7 @@ import { notifyUsers } from '../notifications/service.ts';
 import { isSchoolClosed } from '../schools/queries.ts';
 import { ALL_ROLES, users } from '../users/tables.ts';
 import { openAbsenceAlert } from './absence-alert.ts';
-import { selectUnrecordedResidents } from './roster-source.ts';
+import { getRosterParameters, selectUnrecordedResidents } from './roster-source.ts';
 import { getCatchUpStartDate, getNight, MAX_CATCH_UP_NIGHTS } from './rules.ts';
 import { dormBuildings, dormNights } from './tables.ts';
 
@@ -55,7 +55,11 @@ async function closeNight(context: SchoolContext, date: string): Promise<void> {
 
   const buildingIds = nights.map(night => night.buildingId);
   const night = getNight(date, school.timezone);
-  const residents = selectUnrecordedResidents(context, night, matchAnyId(dormBuildings.id, buildingIds));
+  const residents = selectUnrecordedResidents(
+    context.db,
+    getRosterParameters(context, night),
+    matchAnyId(dormBuildings.id, buildingIds),
+  );
   await db.execute(sql`
     insert into dorm_checks (school_id, user_id, date, building_id, room_name, bed, status)
     select ${school.id}, user_id, ${date}, building_id, room_name, bed, night_status from ${residents} resident

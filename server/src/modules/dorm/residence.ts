@@ -1,43 +1,57 @@
 import { z } from '@hono/zod-openapi';
 import { and, desc, eq, isNull, lt, ne, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/client.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { dateSchema } from '../../http/schemas.ts';
 import { buildLeaveEndExpression } from '../oa/queries.ts';
 import { isTerminalOnline } from '../terminals/queries.ts';
 import { terminals } from '../terminals/tables.ts';
 import { users } from '../users/tables.ts';
-import { findBed, type Bed } from './queries.ts';
-import { buildRosterSource } from './roster-source.ts';
+import { findBed } from './queries.ts';
+import { buildRosterSubquery, getRosterParameters } from './roster-source.ts';
 import { getCurrentNight, getNight, isCheckInOpen, isLateReturn } from './rules.ts';
 import type { OwnCheck, Residence, Tonight } from './schemas.ts';
-import { dormAssignments, dormChecks } from './tables.ts';
+import { dormAssignments, dormBuildings, dormChecks, dormRooms } from './tables.ts';
 
-async function getTonightForBed(
-  context: UserContext,
-  { buildingName, roomName, bed }: Bed,
-): Promise<Tonight> {
-  const { id } = context.actor;
-  const night = getCurrentNight(context);
-  const { date, opensAt, closesAt } = night;
-  const roster = buildRosterSource(context, night);
-  const [entry = { status: 'notRequired' as const, at: null, leaveEndsAt: null }] = await context.db
+const getTonightQuery = definePreparedQuery(db => {
+  const userId = sql.placeholder('userId');
+  const closesAt = sql`${sql.placeholder('closesAt')}`;
+  const roster = buildRosterSubquery(db, {
+    schoolId: sql.placeholder('schoolId'),
+    date: sql.placeholder('date'),
+    closesAt,
+    missingStatus: sql.placeholder('missingStatus'),
+    isClosable: sql.placeholder('isClosable'),
+  });
+  return db
     .select({
-      status: roster.status,
+      buildingName: dormBuildings.name,
+      roomName: dormRooms.name,
+      bed: dormAssignments.bed,
+      status: sql<Tonight['status']>`coalesce(${roster.status}, 'notRequired')`,
       at: roster.at,
-      leaveEndsAt: buildLeaveEndExpression(sql`${id}`, closesAt),
+      leaveEndsAt: buildLeaveEndExpression(userId, closesAt),
     })
-    .from(roster)
-    .where(eq(roster.userId, id));
-  const awaitsCheckIn = entry.status === 'pending' || entry.status === 'absent';
-  const canCheckIn = awaitsCheckIn && isCheckInOpen(night, context.now);
-  return { date, opensAt, closesAt, buildingName, roomName, bed, ...entry, canCheckIn };
-}
+    .from(dormAssignments)
+    .innerJoin(dormRooms, eq(dormRooms.id, dormAssignments.dormRoomId))
+    .innerJoin(dormBuildings, eq(dormBuildings.id, dormRooms.buildingId))
+    .leftJoin(roster, eq(roster.userId, userId))
+    .where(eq(dormAssignments.userId, userId))
+    .prepare('get_dorm_tonight');
+});
 
 /** Returns the caller's bed and tonight's status, or null without a bed. */
 export async function findDormTonight(context: UserContext): Promise<Tonight | null> {
-  const bed = await findBed(context, context.actor.id);
-  return bed ? getTonightForBed(context, bed) : null;
+  const night = getCurrentNight(context);
+  const [entry] = await getTonightQuery(context.db).execute({
+    userId: context.actor.id,
+    ...getRosterParameters(context, night),
+  });
+  if (!entry) return null;
+  const awaitsCheckIn = entry.status === 'pending' || entry.status === 'absent';
+  const canCheckIn = awaitsCheckIn && isCheckInOpen(night, context.now);
+  return { date: night.date, opensAt: night.opensAt, closesAt: night.closesAt, canCheckIn, ...entry };
 }
 
 export async function getResidence(context: UserContext): Promise<Residence> {
@@ -64,7 +78,7 @@ export async function getResidence(context: UserContext): Promise<Residence> {
       ),
     );
   return {
-    tonight: await getTonightForBed(context, bed),
+    tonight: await findDormTonight(context),
     roommates,
     isTerminalAvailable: buildingTerminals.some(isTerminalOnline),
   };

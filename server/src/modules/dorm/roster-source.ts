@@ -1,6 +1,7 @@
 import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { SchoolContext } from '../../context.ts';
+import type { Database } from '../../db/client.ts';
 import { buildOnLeaveCondition } from '../oa/queries.ts';
 import { users } from '../users/tables.ts';
 import { getCatchUpStartDate, type Night } from './rules.ts';
@@ -9,20 +10,41 @@ import { dormAssignments, dormBuildings, dormChecks, dormRooms } from './tables.
 
 type StoredStatus = (typeof dormChecks.$inferSelect)['status'];
 
+/** What the roster of a night depends on. A prepared statement passes placeholders. */
+export interface RosterParameters {
+  schoolId: string | SQLWrapper;
+  date: string | SQLWrapper;
+  closesAt: Date | SQLWrapper;
+  /** The status of a resident who has to check in and has not. */
+  missingStatus: 'pending' | 'absent' | SQLWrapper;
+  /** False for a night that is too old for closing to process. */
+  isClosable: boolean | SQLWrapper;
+}
+
+export function getRosterParameters(context: SchoolContext, { date, closesAt }: Night): RosterParameters {
+  return {
+    schoolId: context.school.id,
+    date,
+    closesAt,
+    missingStatus: context.now < closesAt ? 'pending' : 'absent',
+    isClosable: date >= getCatchUpStartDate(context),
+  };
+}
+
 /** For a query on `dorm_buildings`: true when check-in has started by `date` and the school is open then. */
-export function buildCheckInRequiredCondition(context: SchoolContext, date: string | SQLWrapper): SQL {
+export function buildCheckInRequiredCondition(date: string | SQLWrapper): SQL {
   return sql`(coalesce(dorm_buildings.check_in_start_date <= ${date}, false) and not exists (
     select from school_closures
-    where school_id = ${context.school.id} and ${date} between start_date and end_date))`;
+    where school_id = dorm_buildings.school_id and ${date} between start_date and end_date))`;
 }
 
 /** Selects the residents who have no stored check for `night`, with the status that the rules give them. */
-export function selectUnrecordedResidents(context: SchoolContext, night: Night, condition: SQL | undefined) {
+export function selectUnrecordedResidents(db: Database, night: RosterParameters, condition: SQL | undefined) {
   const status = sql<NightStatus>`case
     when ${buildOnLeaveCondition(dormAssignments.userId, night.closesAt)} then 'leave'
-    when not ${buildCheckInRequiredCondition(context, night.date)} then 'notRequired'
-    else ${context.now < night.closesAt ? 'pending' : 'absent'} end`;
-  return context.db
+    when not ${buildCheckInRequiredCondition(night.date)} then 'notRequired'
+    else ${night.missingStatus} end`;
+  return db
     .select({
       userId: dormAssignments.userId,
       buildingId: dormRooms.buildingId,
@@ -40,7 +62,7 @@ export function selectUnrecordedResidents(context: SchoolContext, night: Night, 
     .innerJoin(users, eq(users.id, dormAssignments.userId))
     .where(
       and(
-        eq(dormAssignments.schoolId, context.school.id),
+        eq(dormAssignments.schoolId, night.schoolId),
         lt(dormAssignments.assignedAt, night.closesAt),
         eq(users.role, 'student'),
         eq(users.status, 'active'),
@@ -54,8 +76,8 @@ export function selectUnrecordedResidents(context: SchoolContext, night: Night, 
  * A subquery with one row per student on the roster of `night`: the stored checks, plus the other residents
  * of buildings that closing has yet to process. So a roster is right after 23:30 even when jobs are stopped.
  */
-export function buildRosterSource(context: SchoolContext, night: Night) {
-  const storedChecks = context.db
+export function buildRosterSubquery(db: Database, night: RosterParameters) {
+  const storedChecks = db
     .select({
       userId: dormChecks.userId,
       buildingId: dormChecks.buildingId,
@@ -68,12 +90,14 @@ export function buildRosterSource(context: SchoolContext, night: Night) {
       note: dormChecks.note,
     })
     .from(dormChecks)
-    .where(and(eq(dormChecks.schoolId, context.school.id), eq(dormChecks.date, night.date)));
-  const awaitsClosing =
-    night.date < getCatchUpStartDate(context)
-      ? sql`false`
-      : sql`not exists (select from dorm_nights where building_id = dorm_buildings.id and date = ${night.date})`;
-  return unionAll(storedChecks, selectUnrecordedResidents(context, night, awaitsClosing)).as('roster');
+    .where(and(eq(dormChecks.schoolId, night.schoolId), eq(dormChecks.date, night.date)));
+  const awaitsClosing = sql`${night.isClosable} and not exists (
+    select from dorm_nights where building_id = dorm_buildings.id and date = ${night.date})`;
+  return unionAll(storedChecks, selectUnrecordedResidents(db, night, awaitsClosing)).as('roster');
+}
+
+export function buildRosterSource(context: SchoolContext, night: Night) {
+  return buildRosterSubquery(context.db, getRosterParameters(context, night));
 }
 export type RosterSource = ReturnType<typeof buildRosterSource>;
 

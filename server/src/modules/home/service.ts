@@ -1,5 +1,5 @@
 import type { UserContext } from '../../context.ts';
-import { listBookings } from '../bookings/queries.ts';
+import { listUpcomingBookings } from '../bookings/queries.ts';
 import { BOOKING_LIMITS } from '../bookings/rules.ts';
 import { findDormTonight } from '../dorm/residence.ts';
 import { listOwnPendingOaRequests } from '../oa/requests.ts';
@@ -15,15 +15,14 @@ export async function getHome(context: UserContext): Promise<Home> {
   const { role } = context.actor;
   const { card, spendTodayCents, hasBooking, hasPendingRequest, hasBed, hasRollCall, ...summary } =
     await getPersonalSummary(context);
-  const [bookingPage, pendingRequests, dorm, activeRollCall, staff, admin] = await Promise.all([
-    hasBooking ? listBookings(context, { period: 'upcoming', limit: MAX_UPCOMING_BOOKINGS }) : null,
+  const [bookings, pendingRequests, dorm, activeRollCall, staff, admin] = await Promise.all([
+    hasBooking ? listUpcomingBookings(context, MAX_UPCOMING_BOOKINGS) : [],
     hasPendingRequest ? listOwnPendingOaRequests(context, MAX_PENDING_REQUESTS) : [],
     hasBed ? findDormTonight(context) : null,
     hasRollCall ? findActiveRollCall(context) : null,
     role === 'student' ? null : getStaffHome(context),
     role === 'admin' ? getAdminHome(context) : null,
   ]);
-  const bookings = bookingPage?.items ?? [];
   const heldPianoBookings = bookings.filter(
     ({ room, startsAt }) => room.kind === 'piano' && startsAt > context.now,
   );

@@ -14,7 +14,10 @@ export function buildOnLeaveCondition(
 }
 
 /** The end of the approved leave that includes `instant`, or null. `userIdColumn` must name its table. */
-export function buildLeaveEndExpression(userIdColumn: SQLWrapper, instant: Date): SQL<Date | null> {
+export function buildLeaveEndExpression(
+  userIdColumn: SQLWrapper,
+  instant: Date | SQLWrapper,
+): SQL<Date | null> {
   return sql`(
     select max(ends_at) from oa_requests
     where requester_id = ${userIdColumn} and type = 'leave' and status = 'approved'
