@@ -52,12 +52,14 @@ const CHINESE_GRADE_NAMES = [
 /** What a spreadsheet makes of digits: `2.02401E+11`, `1234.0` or `1,234`. */
 const FORMATTED_NUMBER_PATTERN =
   /^(\d([.,]\d+)?e[+-]\d+|\d[.,]\d+e\d+|\d+[.,]0+|\d{1,3}(,\d{3})+([.,]\d+)?)$/i;
+/** Format and control characters, except the joiners with which Arabic and Indic scripts spell names. */
+const INVISIBLE_PATTERN = /(?!\s|(?<=\P{ASCII})\p{Join_Control})[\p{Cf}\p{Cc}\p{Surrogate}]/gu;
 const CLASS_SEPARATOR_PATTERN = /[,;|，；、\n]/;
 
 /** Removes invisible characters, and the `="0012"` or `'0012` with which an export keeps leading zeros. */
 export function cleanCell(text: string): string {
   return text
-    .replace(/[\p{Cf}\p{Surrogate}]|(?!\s)\p{Cc}/gu, '')
+    .replace(INVISIBLE_PATTERN, '')
     .trim()
     .replace(/^="(.*)"$|^'(?=[\d+])/, '$1')
     .normalize('NFC');
