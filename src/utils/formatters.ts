@@ -1,9 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import i18next from 'i18next';
 import type { Schema } from '../types/api';
+import { UtcDate } from './UtcDate';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -21,11 +21,6 @@ function isCalendarDate(value: Instant): value is string {
   return typeof value === 'string' && value.length === 10;
 }
 
-function formatUtcOffset(offsetMinutes: number): string {
-  const time = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
-  return `${offsetMinutes < 0 ? '-' : '+'}${time}`;
-}
-
 /** Formats in the school's timezone and currency and the current language. `getNow` returns server time. */
 export function createFormatters({ utcOffsetPeriods, currencySymbol }: SchoolSettings, getNow: () => number) {
   const { t } = i18next;
@@ -39,7 +34,7 @@ export function createFormatters({ utcOffsetPeriods, currencySymbol }: SchoolSet
   /** Formats an instant or a calendar date with a date-fns `pattern`. */
   function formatPattern(value: Instant, pattern: string): string {
     const offsetMinutes = isCalendarDate(value) ? 0 : getUtcOffsetMinutes(value);
-    const schoolTime = new TZDate(new Date(value).getTime(), formatUtcOffset(offsetMinutes));
+    const schoolTime = new UtcDate(new Date(value).getTime() + offsetMinutes * MINUTE_MS);
     return format(schoolTime, pattern, { locale: i18next.language === 'zh' ? zhCN : enGB });
   }
 

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Schema } from '../../src/types/api';
 import { Refusal } from './core';
 
+const GROUPS = ['added', 'changed', 'removedFromClass', 'unchanged', 'errors'];
+
 export function buildPreviewUser(overrides = {}): Schema<'RosterPreviewUser'> {
   const identity = { accountNo: 'S1', name: 'Chen Yu', role: 'student', classNames: ['10A'] };
   return {
@@ -28,8 +30,7 @@ export function registerRosterImportRoutes(server) {
   };
 
   server.createRosterImport = (overrides = {}): Schema<'RosterImport'> => {
-    const { encoding: _encoding, ...groups } = server.roster;
-    const counts = Object.fromEntries(Object.entries(groups).map(([group, items]) => [group, items.length]));
+    const counts = Object.fromEntries(GROUPS.map(group => [group, server.roster[group].length]));
     const rosterImport = {
       id: randomUUID(),
       fileName: 'roster.csv',

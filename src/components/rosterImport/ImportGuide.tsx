@@ -7,7 +7,7 @@ import { useFormatters } from '../../utils/useFormatters';
 import { Badge, GradientCard, Icon, ListGroup, ListRow, Row, SectionHeader, Text } from '../common';
 import { ExportButton } from '../files/ExportButton';
 import { formatFileSize } from '../files/fileDisplay';
-import { formatCount } from './formatCount';
+import { formatCount } from '../../utils/numbers';
 
 const GUARANTEES = [
   { key: 'preview', icon: 'eye', tone: 'blue' },

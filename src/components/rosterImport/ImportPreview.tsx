@@ -19,7 +19,7 @@ import {
   QueryList,
   ScreenLayout,
 } from '../common';
-import { formatCount } from './formatCount';
+import { formatCount } from '../../utils/numbers';
 import { PreviewSummary } from './PreviewSummary';
 import { PreviewUserRow, RowErrorRow } from './PreviewRows';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { RosterImport } from '../../services/rosterImport';
 import { radii, spacing, useTheme } from '../../theme';
 import { Banner, Card, Column, IconTile, Row, Text } from '../common';
-import { formatCount } from './formatCount';
+import { formatCount } from '../../utils/numbers';
 
 const FIGURES = [
   { group: 'added', color: 'green' },

@@ -50,11 +50,15 @@ test('a blank cell between tabs keeps the later cells in their columns', async (
 });
 
 test('a zero-width character is removed from an account number and kept in a Persian name', async () => {
-  expect(await parseValues('Account,Name\n1\u200B2\u200C,علی\u200Cرضا')).toEqual([{ accountNo: '12', name: 'علی\u200Cرضا' }]);
+  expect(await parseValues('Account,Name\n1\u200B2\u200C,علی\u200Cرضا')).toEqual([
+    { accountNo: '12', name: 'علی\u200Cرضا' },
+  ]);
 });
 
 test('the header is found when long quoted rows follow it', async () => {
-  expect(await parseRows(`Account;Name;Remark\n${`1;Chen Yu;"${'x'.repeat(900)}"\n`.repeat(9)}`)).toHaveLength(9);
+  expect(
+    await parseRows(`Account;Name;Remark\n${`1;Chen Yu;"${'x'.repeat(900)}"\n`.repeat(9)}`),
+  ).toHaveLength(9);
 });
 
 test('a workbook gives the same rows as CSV', async () => {
