@@ -49,7 +49,9 @@ function ReviewSheet(props: { closure: ClosureInput; onCreated(): void; onClose(
             variant={affectedCount > 0 ? 'danger' : 'primary'}
             label={t('admin.closures.confirm')}
             isPending={creation.isPending}
-            onPress={() => creation.submit(closure, { onSuccess: onCreated })}
+            onPress={() =>
+              creation.submit({ ...closure, expectedBookingCount: affectedCount }, { onSuccess: onCreated })
+            }
           />
         </>
       ) : (

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -64,7 +64,7 @@ export function AdminScreen(): ReactElement {
                     screen === 'PasswordResets' &&
                     resetRequestCount > 0 && <CountBadge count={resetRequestCount} />
                   }
-                  onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+                  onPress={() => navigation.navigate(screen)}
                 />
               ))}
             </ListGroup>

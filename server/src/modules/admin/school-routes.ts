@@ -8,7 +8,7 @@ import { listBookingsOnDates } from '../bookings/bulk-cancel.ts';
 import { affectedBookingsSchema } from '../bookings/schemas.ts';
 import { assertValidClosureRange, listUpcomingClosures } from '../schools/closures.ts';
 import {
-  closureInputSchema,
+  closureRequestSchema,
   closureSchema,
   dateRangeSchema,
   schoolSchema,
@@ -56,7 +56,7 @@ export const adminSchoolRoutes = [
     method: 'post',
     path: '/admin/closures',
     access: ['admin'],
-    body: closureInputSchema,
+    body: closureRequestSchema,
     response: closureSchema,
     status: 201,
     handler: (context, { body }) => createClosure(context, body),

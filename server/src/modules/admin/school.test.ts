@@ -50,6 +50,13 @@ test('a closure cancels its bookings and notifies their holders', async () => {
   expect(await school.listNotifications(student)).toMatchObject([{ subjectId: id }]);
 });
 
+test('a closure is refused when a booking was made after the preview', async () => {
+  const { admin, bookRoom, createClosure } = await createFixture();
+  await bookRoom('2027-03-02');
+  expect((await createClosure({ expectedBookingCount: 0 })).body.code).toBe('ROOM_BOOKINGS_CHANGED');
+  expect((await admin.get('/admin/closures')).body.items).toEqual([]);
+});
+
 test('a deleted closure accepts bookings again', async () => {
   const { admin, bookRoom, createClosure } = await createFixture();
   const { id } = (await createClosure()).body;

@@ -58,8 +58,19 @@ export const dateRangeSchema = z.object({
 });
 export type DateRange = z.output<typeof dateRangeSchema>;
 
-export const closureInputSchema = dateRangeSchema.extend({ name: defineTextSchema(60) });
+const closureInputSchema = dateRangeSchema.extend({ name: defineTextSchema(60) });
 export type ClosureInput = z.output<typeof closureInputSchema>;
+
+export const closureRequestSchema = closureInputSchema.extend({
+  expectedBookingCount: z
+    .number()
+    .int()
+    .min(0)
+    .max(1_000_000)
+    .optional()
+    .describe('The `totalCount` of the preview.'),
+});
+export type ClosureRequest = z.output<typeof closureRequestSchema>;
 
 export const closureSchema = z.object({ id: idSchema, ...closureInputSchema.shape }).openapi('Closure');
 export type Closure = z.output<typeof closureSchema>;
