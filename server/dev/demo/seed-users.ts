@@ -25,13 +25,20 @@ const NAME_STYLES = [
   ['王 李 张 刘 陈 杨 黄 赵 周 吴', '子涵 雨桐 浩然 欣怡 宇轩 思琪 梓睿 诗涵 俊杰 若曦', ''],
 ] as const;
 
-function generateName(accountNo: string): string {
+/** Returns a name that is not in `usedNames`, and adds it. */
+function generateName(accountNo: string, usedNames: Set<string>): string {
   const demoAccount = Object.values(DEMO_ACCOUNTS).find(account => account.accountNo === accountNo);
   if (demoAccount) return demoAccount.name;
-  const [firstParts, secondParts, separator] = pickSeededItem(accountNo, NAME_STYLES);
-  return [firstParts, secondParts]
-    .map(parts => pickSeededItem(parts + accountNo, parts.split(' ')))
-    .join(separator);
+  for (let attempt = 0; ; attempt++) {
+    const seed = accountNo + '+'.repeat(attempt);
+    const [firstParts, secondParts, separator] = pickSeededItem(seed, NAME_STYLES);
+    const name = [firstParts, secondParts]
+      .map(parts => pickSeededItem(parts + seed, parts.split(' ')))
+      .join(separator);
+    if (usedNames.has(name)) continue;
+    usedNames.add(name);
+    return name;
+  }
 }
 
 function listAccountNumbers(prefix: string, firstNumber: number, count: number): string[] {
@@ -41,13 +48,14 @@ function listAccountNumbers(prefix: string, firstNumber: number, count: number):
 export async function seedUsers({ db, school, now }: SchoolContext): Promise<DemoUsers> {
   const schoolId = school.id;
   const passwordHash = await hashPassword(DEMO_PASSWORD);
+  const usedNames = new Set<string>();
   const insertUsers = (role: Role, accountNumbers: string[]): Promise<User[]> => {
     const rows = accountNumbers.map(accountNo => ({
       schoolId,
       role,
       accountNo,
       passwordHash,
-      name: generateName(accountNo),
+      name: generateName(accountNo, usedNames),
       phone: `138${1000 + getSeededInteger(accountNo, 9000)}${accountNo.slice(-4)}`,
       createdAt: subDays(now, 200),
     }));
@@ -77,17 +85,15 @@ export async function seedUsers({ db, school, now }: SchoolContext): Promise<Dem
     students: orderedStudents.slice(index * CLASS_SIZE, (index + 1) * CLASS_SIZE),
     teachers: [index < 2 ? teacher : getItem(teachers, index), getItem(teachers, index + CLASS_CODES.length)],
   }));
-  await db
-    .insert(classMembers)
-    .values(
-      demoClasses.flatMap(demoClass =>
-        [...demoClass.students, ...demoClass.teachers].map(user => ({
-          schoolId,
-          classId: demoClass.id,
-          userId: user.id,
-        })),
-      ),
-    );
+  await db.insert(classMembers).values(
+    demoClasses.flatMap(demoClass =>
+      [...demoClass.students, ...demoClass.teachers].map(user => ({
+        schoolId,
+        classId: demoClass.id,
+        userId: user.id,
+      })),
+    ),
+  );
 
   return {
     accounts: {

@@ -92,7 +92,12 @@ export function Sheet({ title, onClose, children, containsList }: SheetProps): R
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    background: { borderRadius: radii.sheet, backgroundColor: palette.card },
+    background: {
+      borderRadius: radii.sheet,
+      borderBottomLeftRadius: 0,
+      borderBottomRightRadius: 0,
+      backgroundColor: palette.card,
+    },
     handle: { width: 40, backgroundColor: palette.mutedText, opacity: 0.5 },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
     listTitle: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

@@ -22,8 +22,7 @@ export function NextBookingCard({ booking }: { booking: Schema<'Booking'> }): Re
   }
 
   const isInWindow = now >= Date.parse(booking.checkInOpensAt) && now < Date.parse(booking.checkInClosesAt);
-  const canScan =
-    !booking.isLesson && booking.terminalStatus === 'online' && status === 'confirmed' && isInWindow;
+  const canScan = booking.terminalStatus === 'online' && status === 'confirmed' && isInWindow;
   const scanAction = {
     label: t('home.checkIn'),
     icon: 'qr-code-outline',

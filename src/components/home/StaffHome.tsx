@@ -5,10 +5,10 @@ import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
 import { getAlertTitle } from '../alerts/alertText';
-import { Banner, SectionHeader } from '../common';
+import { BookingRow } from '../bookings/BookingRow';
+import { Banner, ListGroup, SectionHeader } from '../common';
 import { DormBuildingCards } from './DormBuildingCards';
 import { HeroCard } from './HeroCard';
-import { NextBookingCard } from './NextBookingCard';
 import { SetupChecklist } from './SetupChecklist';
 import {
   summarizeAlerts,
@@ -76,7 +76,11 @@ export function StaffHome({
       {dormBuildings && <DormBuildingCards buildings={dormBuildings} />}
       <SummaryCards summaries={summaries} />
       <SectionHeader title={t('home.mine')} />
-      {nextBooking && <NextBookingCard booking={nextBooking} />}
+      {nextBooking && (
+        <ListGroup>
+          <BookingRow booking={nextBooking} />
+        </ListGroup>
+      )}
       <SummaryRows summaries={[summarizeHealth(home, formatters), summarizeCard(home, formatters)]} />
     </>
   );
