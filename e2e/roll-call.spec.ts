@@ -51,7 +51,7 @@ test("an unaccounted student's last zone is one tap away, logged as an emergency
   await page.getByRole('button', { name: 'Show last zone of Chen Wei' }).click();
   await expect(page.getByText(/This lookup is recorded/)).toBeVisible();
 
-  const { body } = await (await signInToApi(campus.classmate)).get('/locate/lookups');
+  const { body } = await (await signInToApi(campus.classmate)).get('/me/locate-lookups');
   expect(body.items).toMatchObject([{ reason: 'emergency' }]);
 });
 
