@@ -62,13 +62,13 @@ async function createFixture() {
 
 test('unlocks a door connected to process A for a scan that reaches process B', async () => {
   const { socket, scanOnServerB } = await createFixture();
-  const commands = [];
+  const commandIds = new Set();
   socket.on('unlock', (command, acknowledge) => {
-    commands.push(command);
+    commandIds.add(command.commandId);
     acknowledge(true);
   });
   expect(await scanOnServerB()).toMatchObject({ status: 200, body: { isDoorUnlocked: true } });
-  expect(commands).toEqual([{ commandId: expect.any(String), expiresAt: expect.any(String) }]);
+  expect(commandIds.size).toBe(1);
 });
 
 test('answers 503 when the door stays silent for 3 seconds', { timeout: 15_000 }, async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { scanTerminal, sendHeartbeat, setTerminalOffline } from '../../../test/support/terminals.ts';
 import { createTestSchool, db } from '../../../test/support/test-school.ts';
 import { bookings } from '../bookings/tables.ts';
@@ -103,6 +103,14 @@ test('answers 503 and excuses a no-show when the door does not acknowledge', asy
   school.events.acknowledges = false;
   expect((await scanTerminal(student, terminal)).status).toBe(503);
   expect(await getBookingRow()).toMatchObject({ status: 'confirmed', noShowExcuse: 'terminalUnavailable' });
+});
+
+test('repeats an unlock command that fails early, with the same commandId', async () => {
+  const { school, student, terminal } = await createFixture();
+  const publishWithAck = vi.spyOn(school.events, 'publishWithAck').mockResolvedValueOnce(false);
+  expect((await scanTerminal(student, terminal)).status).toBe(200);
+  const [firstCommand, secondCommand] = publishWithAck.mock.calls.map(([, , command]) => command);
+  expect(secondCommand).toEqual(firstCommand);
 });
 
 test("records a scan as a detection in the terminal's zone", async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addMilliseconds } from 'date-fns';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
@@ -7,6 +8,7 @@ import { channels } from '../../realtime/events.ts';
 import { terminals, type Terminal } from './tables.ts';
 
 const UNLOCK_TIMEOUT_MS = 3000;
+const UNLOCK_RETRY_DELAY_MS = 500;
 
 /** `reference` is the terminal's id or its number. */
 export async function getActiveTerminal(
@@ -42,10 +44,21 @@ export function hasLock(terminal: Terminal): boolean {
   return terminal.type === 'doorLock' && terminal.deviceKind === 'hardware';
 }
 
-/** Resolves to whether the terminal acknowledged in time. Call it outside any transaction. */
-export function sendUnlockCommand(context: SchoolContext, terminal: Terminal): Promise<boolean> {
+/**
+ * Resolves to whether the terminal acknowledged in time. Call it outside any transaction.
+ * A process that has just started does not know its peers yet and stops waiting for them at once, so a
+ * command that fails early is sent once more. A terminal opens once per `commandId`.
+ */
+export async function sendUnlockCommand(context: SchoolContext, terminal: Terminal): Promise<boolean> {
   const command = { commandId: randomUUID(), expiresAt: addMilliseconds(new Date(), UNLOCK_TIMEOUT_MS) };
-  return context.events.publishWithAck(channels.terminal(terminal.id), 'unlock', command, UNLOCK_TIMEOUT_MS);
+  const getRemainingMs = (): number => command.expiresAt.getTime() - Date.now();
+  const publishCommand = (): Promise<boolean> =>
+    context.events.publishWithAck(channels.terminal(terminal.id), 'unlock', command, getRemainingMs());
+
+  if (await publishCommand()) return true;
+  if (getRemainingMs() <= UNLOCK_RETRY_DELAY_MS) return false;
+  await sleep(UNLOCK_RETRY_DELAY_MS);
+  return publishCommand();
 }
 
 export function requestDisplayRefresh(context: SchoolContext, terminal: Terminal): void {
