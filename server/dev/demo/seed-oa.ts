@@ -41,7 +41,7 @@ function listRequestPlans({ accounts, students }: DemoSchool): RequestPlan[] {
       reason:
         'National youth piano competition. I will travel with my mother and catch up on classwork online.',
       period: [7, 8, 12, 8],
-      ageHours: 15,
+      ageHours: 22,
       decisions: [approve(teacher, 'Good luck! Send me the programme.')],
     },
     {
@@ -49,7 +49,7 @@ function listRequestPlans({ accounts, students }: DemoSchool): RequestPlan[] {
       type: 'repair',
       reason: 'The desk lamp by bed 1 flickers.',
       period: [-5, 9, -4, 17],
-      ageHours: 140,
+      ageHours: 146,
       decisions: [approve(dormManager), approve(admin, 'An electrician will come in the morning.')],
     },
     {
@@ -72,7 +72,7 @@ function listRequestPlans({ accounts, students }: DemoSchool): RequestPlan[] {
       type: 'purchase',
       reason: 'Sheet music for the winter concert, 12 copies.',
       period: [1, 9, 3, 17],
-      ageHours: 20,
+      ageHours: 23,
     },
     {
       requester: getItem(students, 17),

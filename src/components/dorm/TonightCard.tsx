@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GradientName } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { spacing, type GradientName } from '../../theme';
 import type { Schema } from '../../types/api';
 import { useFormatters } from '../../utils/useFormatters';
 import { Banner, Button, Column, GradientCard, Icon, Row, Text } from '../common';
@@ -33,7 +34,7 @@ export function TonightCard({ tonight, isTerminalAvailable }: TonightCardProps):
 
   return (
     <>
-      <GradientCard gradient={GRADIENTS[status]}>
+      <GradientCard gradient={GRADIENTS[status]} style={styles.card}>
         <Row gap="sm">
           <Icon name="moon" size={15} color="inverse" />
           <Text variant="captionStrong" color="inverse">
@@ -62,3 +63,5 @@ export function TonightCard({ tonight, isTerminalAvailable }: TonightCardProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../theme';
 import type { Schema } from '../../types/api';
-import { Banner, Timeline, type TimelineStep } from '../common';
+import { Banner, ListGroup, ListRow } from '../common';
 
 const MAX_LISTED_NAMES = 3;
 
@@ -18,17 +18,25 @@ export function ApprovalPlan({ query }: { query: UseQueryResult<Schema<'OaApprov
   if (!plan.canSubmit)
     return <Banner tone="red" icon="alert-circle-outline" message={t('oa.errors.OA_NO_APPROVER')} />;
 
-  const steps = plan.steps.map(({ approverRole, approverNames }): TimelineStep => {
+  function formatNames(approverNames: string[]): string {
     const names = approverNames.slice(0, MAX_LISTED_NAMES).join(t('oa.nameSeparator'));
-    return {
-      state: 'upcoming',
-      title: t(`oa.approverRoles.${approverRole}`),
-      subtitle: approverNames.length > MAX_LISTED_NAMES ? t('oa.orAnother', { names }) : names,
-    };
-  });
+    return approverNames.length > MAX_LISTED_NAMES ? t('oa.orAnother', { names }) : names;
+  }
+
   return (
     <>
-      <Timeline steps={steps} />
+      <ListGroup>
+        {plan.steps.map(({ approverRole, approverNames }, index) => (
+          <ListRow
+            key={index}
+            icon="person"
+            tone="orange"
+            title={t(`oa.approverRoles.${approverRole}`)}
+            subtitle={formatNames(approverNames)}
+            value={plan.steps.length > 1 ? t('oa.stepNumber', { number: index + 1 }) : undefined}
+          />
+        ))}
+      </ListGroup>
       {plan.dormNightCount > 0 && (
         <Banner
           tone="blue"

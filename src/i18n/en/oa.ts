@@ -42,6 +42,7 @@ export const oa = {
   photoFailed: 'That photo could not be added. Try another.',
   cameraDenied: 'Allow camera access in Settings to take a photo.',
   whoApproves: 'Who will approve it',
+  stepNumber: 'Step {{number}}',
   planFailed: 'Could not load the approvers. Tap to try again.',
   nameSeparator: ' or ',
   orAnother: '{{names}}, among others',

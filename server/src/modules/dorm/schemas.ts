@@ -133,7 +133,7 @@ export const markSchema = z.object({
 });
 export type MarkRequest = z.output<typeof markSchema>;
 
-export const buildingSchema = z
+const buildingSchema = z
   .object({
     id: idSchema,
     name: z.string(),

@@ -95,7 +95,3 @@ export function buildVisibleCondition(context: UserContext): SQL {
     select from oa_steps step where step.request_id = oa_requests.id
       and (step.approver_id = ${actor.id} or ${buildEligibilityCondition(context, sql`step.approver_role`)}))))`;
 }
-
-export function countDecidableOaRequests(context: UserContext): Promise<number> {
-  return context.db.$count(oaRequests, buildDecidableCondition(context));
-}
