@@ -63,7 +63,7 @@ export type PositionStatus = 'locating' | 'attached' | 'denied' | 'unavailable';
 /** Attaches the phone's position to a request that has none. The request itself never waits for it. */
 export function usePositionAttachment({ id, hasPosition }: HelpRequest): {
   status: PositionStatus;
-  retry(): void;
+  retryAttachment(): void;
 } {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -90,5 +90,5 @@ export function usePositionAttachment({ id, hasPosition }: HelpRequest): {
   }, [hasPosition, geolocation, mutate]);
 
   const attemptStatus = isError ? 'unavailable' : (data ?? 'locating');
-  return { status: hasPosition ? 'attached' : attemptStatus, retry: () => mutate() };
+  return { status: hasPosition ? 'attached' : attemptStatus, retryAttachment: () => mutate() };
 }

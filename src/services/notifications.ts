@@ -74,7 +74,7 @@ interface NotificationPermission {
   /** Undefined until it is known. */
   status: PermissionStatus | undefined;
   /** Shows the system dialog or, once that was refused, the app's page in Settings. */
-  enable(): Promise<void>;
+  enableNotifications(): Promise<void>;
 }
 
 /** Reads the status again when the user returns from Settings. */
@@ -88,9 +88,9 @@ export function useNotificationPermission(): NotificationPermission {
     return () => subscription.remove();
   }, [notifications]);
 
-  async function enable(): Promise<void> {
+  async function enableNotifications(): Promise<void> {
     if (status === 'undetermined') setStatus(await notifications.permission.request());
     else await links.openSettings();
   }
-  return { status, enable };
+  return { status, enableNotifications };
 }

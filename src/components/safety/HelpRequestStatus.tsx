@@ -59,12 +59,12 @@ function PositionRow({ helpRequest }: { helpRequest: HelpRequest }): ReactElemen
   const { t } = useTranslation();
   const { links } = useDevice();
   const palette = useTheme();
-  const { status, retry } = usePositionAttachment(helpRequest);
+  const { status, retryAttachment } = usePositionAttachment(helpRequest);
   const stateProps = {
     locating: { trailing: <ActivityIndicator color={palette.mutedText} /> },
     attached: { trailing: <Icon name="checkmark-circle" size={22} color="green" /> },
     denied: { onPress: links.openSettings },
-    unavailable: { onPress: retry },
+    unavailable: { onPress: retryAttachment },
   };
   return (
     <ListRow

@@ -58,7 +58,7 @@ export function InboxScreen(): ReactElement {
                 tone="amber"
                 icon="notifications-off-outline"
                 message={t('notifications.blockedShort')}
-                onPress={permission.enable}
+                onPress={permission.enableNotifications}
               />
             )}
             <SegmentedControl<InboxFilter>

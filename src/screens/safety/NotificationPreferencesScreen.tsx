@@ -30,7 +30,7 @@ const CATEGORIES_WITHOUT_DORM_MANAGERS: NotificationCategory[] = ['bookings', 'm
 
 function PermissionCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { status, enable } = useNotificationPermission();
+  const { status, enableNotifications } = useNotificationPermission();
   if (status === undefined || status === 'granted') return null;
   return (
     <Card>
@@ -46,7 +46,7 @@ function PermissionCard(): ReactElement | null {
       <Button
         compact
         label={status === 'denied' ? t('common.openSettings') : t('notifications.allow')}
-        onPress={enable}
+        onPress={enableNotifications}
       />
     </Card>
   );
