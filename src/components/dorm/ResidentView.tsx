@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useOwnDormChecks, useResidence } from '../../services/dorm';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-import { useFormatters } from '../../utils/useFormatters';
 import { Avatar, ListGroup, ListRow, QueryContent, ScreenLayout, SectionHeader, StatusView } from '../common';
 import { OwnCheckRow } from './OwnCheckRow';
 import { TonightCard } from './TonightCard';
