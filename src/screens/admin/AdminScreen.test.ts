@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createFakeServer } from '../../../test/fake-server';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
@@ -15,7 +15,7 @@ test.each([
 ])('opens %s', async title => {
   const server = createFakeServer();
   await renderApp(server, server.createUser('admin'), 'admin');
-  await pressControl(new RegExp(`^${title}`));
+  await pressControl(title);
 
   expect(screen.queryByRole('heading', { name: 'Manage' })).toBeNull();
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
@@ -26,5 +26,6 @@ test('counts the open password requests', async () => {
   server.requestPasswordReset(server.createUser());
   await renderApp(server, server.createUser('admin'), 'admin');
 
-  expect(await screen.findByRole('button', { name: /^Password requests.* 1$/ })).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: 'Password requests' });
+  expect(await within(row).findByText('1')).toBeOnTheScreen();
 });
