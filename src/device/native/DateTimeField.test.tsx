@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { resetNativeMocksBeforeEach, simulateAndroid } from '../../../test/nativeModules';
+import { initializeI18n } from '../../i18n';
 import { DateTimeField } from './DateTimeField';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -9,6 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 resetNativeMocksBeforeEach();
+beforeAll(() => initializeI18n('en'));
 
 const value = new Date('2027-03-01T09:00Z');
 const laterValue = new Date('2027-03-02T10:00Z');
@@ -25,6 +27,12 @@ function openField(props) {
 test("iOS shows the picker in the school's offset", () => {
   openField();
   expect(screen.getByTestId('date-time-picker')).toHaveProp('timeZoneOffsetInMinutes', 480);
+});
+
+test('Done closes the iOS picker', () => {
+  openField();
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  expect(screen.queryByTestId('date-time-picker')).toBeNull();
 });
 
 test('iOS names the timezone of a school at UTC', () => {

@@ -1,6 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Button, Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../theme/metrics';
+import { darkPalette, fixedColors, lightPalette } from '../../theme/palettes';
 import type { DateTimeFieldProps } from '../dateTimeField';
 import { logFailure } from './failures';
 
@@ -32,18 +35,51 @@ function openAndroidDialog(props: DateTimeFieldProps, mode: 'date' | 'time', val
   });
 }
 
-/** Opens dialogs on Android, and expands a picker below the field on iOS. */
+/** A modal, because the wheels are wider than a field that shares its row. Each turn changes the value. */
+function IosPicker({ onClose, ...props }: DateTimeFieldProps & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const palette = props.colorScheme === 'dark' ? darkPalette : lightPalette;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View style={styles.backdrop}>
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.dialog, { backgroundColor: palette.card }]}>
+          <DateTimePicker
+            testID="date-time-picker"
+            display="spinner"
+            mode={props.mode}
+            value={props.value}
+            minimumDate={props.minimumDate}
+            maximumDate={props.maximumDate}
+            minuteInterval={props.minuteInterval}
+            locale={props.locale}
+            themeVariant={props.colorScheme}
+            {...getTimezoneProps(props.utcOffsetMinutes)}
+            onValueChange={(_event, date) => props.onChange(date)}
+          />
+          <Button title={t('common.done')} color={palette.primary} onPress={onClose} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isIosPickerOpen, setIsIosPickerOpen] = useState(false);
 
   function handlePress(): void {
     Keyboard.dismiss();
-    if (Platform.OS === 'ios') setIsExpanded(!isExpanded);
+    if (Platform.OS === 'ios') setIsIosPickerOpen(true);
     else openAndroidDialog(props, props.mode === 'time' ? 'time' : 'date', props.value);
   }
 
   return (
-    <View>
+    <>
       <Pressable
         accessibilityRole="button"
         accessibilityLabel={props.accessibilityLabel}
@@ -53,27 +89,13 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
       >
         {props.children}
       </Pressable>
-      {isExpanded && (
-        <DateTimePicker
-          testID="date-time-picker"
-          display="spinner"
-          mode={props.mode}
-          value={props.value}
-          minimumDate={props.minimumDate}
-          maximumDate={props.maximumDate}
-          minuteInterval={props.minuteInterval}
-          locale={props.locale}
-          themeVariant={props.colorScheme}
-          {...getTimezoneProps(props.utcOffsetMinutes)}
-          style={styles.picker}
-          onValueChange={(_event, date) => props.onChange(date)}
-        />
-      )}
-    </View>
+      {isIosPickerOpen && <IosPicker {...props} onClose={() => setIsIosPickerOpen(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  picker: { alignSelf: 'center' },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: fixedColors.scrim },
+  dialog: { borderRadius: radii.sheet, paddingVertical: spacing.md },
 });
