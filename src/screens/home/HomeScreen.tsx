@@ -47,7 +47,7 @@ function Greeting({ now }: { now: number }): ReactElement {
 function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { activeRollCall, hasActiveHelpRequest, staff } = home;
+  const { activeRollCall, hasActiveHelpRequest } = home;
   return (
     <>
       {hasActiveHelpRequest && (
@@ -63,9 +63,7 @@ function EmergencyBanners({ home }: { home: Schema<'Home'> }): ReactElement {
           tone={activeRollCall.kind === 'drill' ? 'amber' : 'red'}
           icon="people"
           message={t(`home.rollCallActive.${activeRollCall.kind}`)}
-          onPress={
-            staff ? () => navigation.navigate('RollCallDetail', { rollCallId: activeRollCall.id }) : undefined
-          }
+          onPress={() => navigation.navigate('RollCallDetail', { rollCallId: activeRollCall.id })}
         />
       )}
     </>

@@ -16,11 +16,11 @@ test('events that arrive together cause one refetch', () => {
   expect(invalidateQueries).toHaveBeenCalledTimes(1);
 });
 
-test('a stream of events causes one refetch a second', () => {
+test('a stream of events causes one refetch a second', async () => {
   const { invalidateQueries, scheduler } = createFixture();
   for (let elapsedMs = 0; elapsedMs < 3000; elapsedMs += 20) {
     scheduler.schedule('health', 0);
-    jest.advanceTimersByTime(20);
+    await jest.advanceTimersByTimeAsync(20);
   }
   expect(invalidateQueries).toHaveBeenCalledTimes(3);
 });
@@ -31,4 +31,17 @@ test('a personal event does not wait for a school-wide one', () => {
   scheduler.schedule('messages', 0);
   jest.advanceTimersByTime(50);
   expect(invalidateQueries).toHaveBeenCalledTimes(1);
+});
+
+test('an event during a slow refetch waits for it, and is not lost', async () => {
+  const { invalidateQueries, scheduler } = createFixture();
+  invalidateQueries.mockImplementation(() => new Promise(resolve => setTimeout(resolve, 5000)));
+  scheduler.schedule('rollCalls', 0);
+  await jest.advanceTimersByTimeAsync(100);
+  scheduler.schedule('rollCalls', 0);
+
+  await jest.advanceTimersByTimeAsync(4000);
+  expect(invalidateQueries).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(invalidateQueries).toHaveBeenCalledTimes(2);
 });

@@ -16,6 +16,7 @@ export function createInvalidationScheduler(queryClient: QueryClient): Invalidat
   const pendingTopics = new Set<Topic>();
   let pendingFlush: { timer: ReturnType<typeof setTimeout>; dueAt: number } | null = null;
   let lastFlushAt = 0;
+  let isRefetching = false;
 
   function cancelAll(): void {
     if (pendingFlush) clearTimeout(pendingFlush.timer);
@@ -23,13 +24,20 @@ export function createInvalidationScheduler(queryClient: QueryClient): Invalidat
     pendingTopics.clear();
   }
 
-  function flushTopics(): void {
+  async function flushTopics(): Promise<void> {
+    pendingFlush = null;
+    // A new invalidation cancels the refetch in progress, so on a slow network none would ever finish.
+    if (isRefetching) return;
+    const topics = [...pendingTopics];
+    pendingTopics.clear();
     lastFlushAt = Date.now();
-    void invalidateTopics(queryClient, [...pendingTopics]);
-    cancelAll();
+    isRefetching = true;
+    await invalidateTopics(queryClient, topics);
+    isRefetching = false;
+    if (!pendingFlush) pendingTopics.forEach(topic => scheduleTopic(topic, 0));
   }
 
-  function schedule(topic: Topic, spreadMs: number): void {
+  function scheduleTopic(topic: Topic, spreadMs: number): void {
     pendingTopics.add(topic);
     const dueAt = Math.max(
       Date.now() + COALESCE_DELAY_MS + Math.random() * spreadMs,
@@ -40,5 +48,5 @@ export function createInvalidationScheduler(queryClient: QueryClient): Invalidat
     pendingFlush = { dueAt, timer: setTimeout(flushTopics, dueAt - Date.now()) };
   }
 
-  return { schedule, cancelAll };
+  return { schedule: scheduleTopic, cancelAll };
 }
