@@ -691,10 +691,11 @@ CREATE INDEX "pay_codes_school_id_expires_at_index" ON "pay_codes" USING btree (
 CREATE INDEX "class_members_user_id_class_id_index" ON "class_members" USING btree ("user_id","class_id");--> statement-breakpoint
 CREATE INDEX "dorm_assignments_school_id_index" ON "dorm_assignments" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "dorm_checks_building_id_date_index" ON "dorm_checks" USING btree ("building_id","date");--> statement-breakpoint
-CREATE INDEX "dorm_checks_school_id_date_index" ON "dorm_checks" USING btree ("school_id","date");--> statement-breakpoint
+CREATE INDEX "dorm_checks_school_id_date_user_id_index" ON "dorm_checks" USING btree ("school_id","date","user_id");--> statement-breakpoint
 CREATE INDEX "dorm_managers_user_id_index" ON "dorm_managers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("school_id","created_at") WHERE "files"."attached_at" is null;--> statement-breakpoint
-CREATE INDEX "health_check_ins_school_id_date_index" ON "health_check_ins" USING btree ("school_id","date");--> statement-breakpoint
+CREATE INDEX "health_check_ins_day_index" ON "health_check_ins" USING btree ("school_id","date","user_id");--> statement-breakpoint
+CREATE INDEX "health_check_ins_flagged_index" ON "health_check_ins" USING btree ("school_id","date","user_id") WHERE flagged;--> statement-breakpoint
 CREATE INDEX "health_check_ins_position_index" ON "health_check_ins" USING btree ("school_id","submitted_at") WHERE "health_check_ins"."latitude" is not null;--> statement-breakpoint
 CREATE INDEX "locate_lookups_target_user_id_at_id_index" ON "locate_lookups" USING btree ("target_user_id","at","id") WHERE "locate_lookups"."reason" is not null;--> statement-breakpoint
 CREATE INDEX "location_events_school_id_at_index" ON "location_events" USING btree ("school_id","at");--> statement-breakpoint
@@ -704,6 +705,7 @@ CREATE INDEX "threads_second_user_id_index" ON "threads" USING btree ("second_us
 CREATE INDEX "notice_attachments_file_id_index" ON "notice_attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "notice_recipients_list_index" ON "notice_recipients" USING btree ("user_id","created_at","notice_id");--> statement-breakpoint
 CREATE INDEX "notice_recipients_unread_index" ON "notice_recipients" USING btree ("user_id") WHERE "notice_recipients"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notice_recipients_unread_notice_index" ON "notice_recipients" USING btree ("notice_id") WHERE "notice_recipients"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notices_author_id_created_at_id_index" ON "notices" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notification_recipients_inbox_index" ON "notification_recipients" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
 CREATE INDEX "notification_recipients_unread_index" ON "notification_recipients" USING btree ("user_id") WHERE "notification_recipients"."read_at" is null;--> statement-breakpoint
@@ -714,7 +716,7 @@ CREATE INDEX "oa_requests_requester_id_created_at_id_index" ON "oa_requests" USI
 CREATE INDEX "oa_requests_filed_by_id_created_at_id_index" ON "oa_requests" USING btree ("filed_by_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "oa_requests_photo_file_id_index" ON "oa_requests" USING btree ("photo_file_id");--> statement-breakpoint
 CREATE INDEX "oa_requests_pending_index" ON "oa_requests" USING btree ("school_id","created_at","id") WHERE status = 'pending';--> statement-breakpoint
-CREATE INDEX "oa_requests_leave_index" ON "oa_requests" USING btree ("ends_at") WHERE type = 'leave';--> statement-breakpoint
+CREATE INDEX "oa_requests_leave_index" ON "oa_requests" USING btree ("status","ends_at","starts_at","requester_id") WHERE type = 'leave';--> statement-breakpoint
 CREATE INDEX "oa_steps_approver_id_decided_at_request_id_index" ON "oa_steps" USING btree ("approver_id","decided_at","request_id");--> statement-breakpoint
 CREATE INDEX "roll_call_entries_roll_call_id_name_user_id_index" ON "roll_call_entries" USING btree ("roll_call_id","name","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_active_unique" ON "roll_calls" USING btree ("school_id","kind",coalesce("building_id", "school_id")) WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint

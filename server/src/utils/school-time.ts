@@ -17,15 +17,26 @@ function defineCache<Value>(): (key: string, computeValue: () => Value) => Value
     return value;
   };
 }
-const getCachedDate = defineCache<string>();
+const getCachedOffset = defineCache<number>();
 const getCachedTime = defineCache<number>();
+
+/** Returns what clocks in `timezone` show at `instant`, as YYYY-MM-DD HH:mm:ss. */
+export function formatLocalDateTime(instant: Date, timezone: string): string {
+  const time = instant.getTime();
+  const offsetMinutes = getCachedOffset(`${timezone} ${Math.floor(time / OFFSET_STEP_MS)}`, () =>
+    tzOffset(timezone, instant),
+  );
+  return new Date(time + offsetMinutes * MINUTE_MS).toISOString().slice(0, 19).replace('T', ' ');
+}
 
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `timezone`. */
 export function getLocalDate(instant: Date, timezone: string): string {
-  const time = instant.getTime();
-  return getCachedDate(`${timezone} ${Math.floor(time / OFFSET_STEP_MS)}`, () =>
-    new Date(time + tzOffset(timezone, instant) * MINUTE_MS).toISOString().slice(0, 10),
-  );
+  return formatLocalDateTime(instant, timezone).slice(0, 10);
+}
+
+/** Returns the time of day (HH:mm) of `instant` in `timezone`. */
+export function getLocalTime(instant: Date, timezone: string): string {
+  return formatLocalDateTime(instant, timezone).slice(11, 16);
 }
 
 /** Returns the instant at which clocks in `timezone` show `minuteOfDay` on `date` (YYYY-MM-DD). */

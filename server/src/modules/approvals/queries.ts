@@ -6,7 +6,7 @@ import { buildPage, buildTimeCursorCondition, type Page, type PageQuery } from '
 import { buildApproverCondition, buildPendingCondition } from '../bookings/conditions.ts';
 import { bookings } from '../bookings/tables.ts';
 import { selectBookings, toBooking } from '../bookings/view.ts';
-import { buildDecidableCondition } from '../oa/queries.ts';
+import { buildApprovalQueueCondition } from '../oa/queries.ts';
 import { listOaRequestsByIds } from '../oa/requests.ts';
 import { oaRequests, oaSteps } from '../oa/tables.ts';
 import type {
@@ -30,8 +30,11 @@ function buildDecidableBookingCondition({ school, actor, now }: UserContext): SQ
 async function loadApprovals(context: UserContext, keys: ApprovalKey[]): Promise<Map<string, Approval>> {
   const selectIds = (kind: ApprovalKind): string[] =>
     keys.filter(key => key.kind === kind).map(key => key.id);
-  const bookingRows = await selectBookings(context).where(matchAnyId(bookings.id, selectIds('lab')));
-  const requests = await listOaRequestsByIds(context, selectIds('oa'));
+  const bookingIds = selectIds('lab');
+  const requestIds = selectIds('oa');
+  const bookingRows =
+    bookingIds.length > 0 ? await selectBookings(context).where(matchAnyId(bookings.id, bookingIds)) : [];
+  const requests = requestIds.length > 0 ? await listOaRequestsByIds(context, requestIds) : [];
   const approvals: Approval[] = [
     ...bookingRows.map(row => ({
       kind: 'lab' as const,
@@ -57,7 +60,7 @@ function buildPendingSubquery(context: UserContext) {
           createdAt: oaRequests.createdAt,
         })
         .from(oaRequests)
-        .where(buildDecidableCondition(context)),
+        .where(buildApprovalQueueCondition(context)),
     )
     .as('pending');
 }

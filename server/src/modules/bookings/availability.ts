@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { addCalendarDays, getLocalDate } from '../../utils/school-time.ts';
 import { isSchoolClosed } from '../schools/queries.ts';
@@ -15,7 +15,7 @@ import {
   sortRoomsByName,
 } from './rules.ts';
 import type { Availability, AvailabilityQuery, RoomSlot } from './schemas.ts';
-import { bookings, bookingSlots, rooms } from './tables.ts';
+import { bookings, rooms } from './tables.ts';
 import { roomColumns } from './view.ts';
 
 function listSlots(date: string, timezone: string): Availability['slots'] {
@@ -25,41 +25,47 @@ function listSlots(date: string, timezone: string): Availability['slots'] {
   });
 }
 
-/** Returns the occupied slots of `date`, keyed by `roomId:slot`. */
-async function getOccupiedSlots(context: UserContext, date: string): Promise<Map<string, RoomSlot>> {
+/** The first slot, the exclusive last slot and, if the booking is the caller's own, its id. */
+type OccupiedRange = [startSlot: number, endSlot: number, ownBookingId: string | null];
+
+/** Returns the ranges that active bookings occupy on `date`, by room id. */
+async function getOccupiedRanges(context: UserContext, date: string): Promise<Map<string, OccupiedRange[]>> {
+  const { id, userId, startSlot, endSlot } = bookings;
   const rows = await context.db
     .select({
-      roomId: bookingSlots.roomId,
-      slot: bookingSlots.slot,
-      bookingId: bookings.id,
-      userId: bookings.userId,
+      roomId: bookings.roomId,
+      ranges: sql<OccupiedRange[]>`json_agg(json_build_array(
+        ${startSlot}, ${endSlot}, case when ${userId} = ${context.actor.id} then ${id} end))`,
     })
-    .from(bookingSlots)
-    .innerJoin(bookings, eq(bookings.id, bookingSlots.bookingId))
+    .from(bookings)
     .where(
       and(
-        eq(bookingSlots.schoolId, context.school.id),
-        eq(bookingSlots.date, date),
+        eq(bookings.schoolId, context.school.id),
+        eq(bookings.date, date),
         buildActiveCondition(context.now),
       ),
-    );
-  return new Map(
-    rows.map(({ roomId, slot, bookingId, userId }) => [
-      `${roomId}:${slot}`,
-      userId === context.actor.id ? { state: 'ownBooking', bookingId } : { state: 'reserved' },
-    ]),
-  );
+    )
+    .groupBy(bookings.roomId);
+  return new Map(rows.map(row => [row.roomId, row.ranges]));
+}
+
+function buildRoomSlots(ranges: OccupiedRange[] = []): RoomSlot[] {
+  const slots = new Array<RoomSlot>(SLOT_COUNT).fill({ state: 'available' });
+  for (const [startSlot, endSlot, bookingId] of ranges) {
+    slots.fill(bookingId ? { state: 'ownBooking', bookingId } : { state: 'reserved' }, startSlot, endSlot);
+  }
+  return slots;
 }
 
 export async function getAvailability(context: UserContext, query: AvailabilityQuery): Promise<Availability> {
   const today = getLocalDate(context.now, context.school.timezone);
   const date = query.date ?? today;
-  const [roomRows, occupiedSlots, heldBookingCount, isClosed, noShows] = await Promise.all([
+  const [roomRows, occupiedRanges, heldBookingCount, isClosed, noShows] = await Promise.all([
     context.db
       .select(roomColumns)
       .from(rooms)
       .where(and(eq(rooms.schoolId, context.school.id), eq(rooms.kind, query.kind))),
-    getOccupiedSlots(context, date),
+    getOccupiedRanges(context, date),
     countHeldBookings(context, query.kind),
     isSchoolClosed(context, date),
     getNoShowSummary(context, context.actor.id),
@@ -67,15 +73,14 @@ export async function getAvailability(context: UserContext, query: AvailabilityQ
   const isStudent = context.actor.role === 'student';
   const limits = isStudent ? BOOKING_LIMITS[query.kind] : LESSON_LIMITS;
   const isBlocked = query.kind === 'piano' && noShows.blockedUntil !== null;
-  const slots = listSlots(date, context.school.timezone);
 
   return {
     date,
     bookableDates: Array.from({ length: limits.maxDaysAhead + 1 }, (_, day) => addCalendarDays(today, day)),
-    slots,
+    slots: listSlots(date, context.school.timezone),
     rooms: sortRoomsByName(roomRows).map(room => ({
       ...room,
-      slots: slots.map((_, slot) => occupiedSlots.get(`${room.id}:${slot}`) ?? { state: 'available' }),
+      slots: buildRoomSlots(occupiedRanges.get(room.id)),
     })),
     maxSlotCount: limits.maxSlotCount,
     maxBookingCount: BOOKING_LIMITS[query.kind].maxBookingCount,

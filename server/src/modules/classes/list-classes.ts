@@ -1,28 +1,36 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { UserContext } from '../../context.ts';
+import type { SchoolContext, UserContext } from '../../context.ts';
+import { users } from '../users/tables.ts';
 import type { ClassSummary } from './schemas.ts';
-import { classes } from './tables.ts';
+import { classes, classMembers } from './tables.ts';
+import { buildOwnClassCondition } from './visibility.ts';
 
-/** FROM and WHERE clauses over the active members of the outer query's class. */
-export const activeMembersOfClass = sql`
-  from class_members join users on users.id = class_members.user_id
-  where class_members.class_id = classes.id and users.status = 'active'`;
-
-export const classSummaryColumns = {
-  id: classes.id,
-  name: classes.name,
-  grade: classes.grade,
-  studentCount: sql<number>`(select count(*)::int ${activeMembersOfClass} and users.role = 'student')`,
-  teacherNames: sql<
-    string[]
-  >`array(select users.name ${activeMembersOfClass} and users.role = 'teacher' order by users.name)`,
-};
-
-export function listClasses({ db, school, actor }: UserContext): Promise<ClassSummary[]> {
-  const membershipCondition = sql`${classes.id} in (select class_id from class_members where user_id = ${actor.id})`;
+/** Starts a query for classes with figures about their active members. The caller adds the condition. */
+export function selectClasses({ db, school }: SchoolContext) {
   return db
-    .select(classSummaryColumns)
+    .select({
+      summary: {
+        id: classes.id,
+        name: classes.name,
+        grade: classes.grade,
+        studentCount: sql<number>`count(*) filter (where ${users.role} = 'student')::int`,
+        teacherNames: sql<string[]>`array(
+          select unnest(array_agg(${users.name}) filter (where ${users.role} = 'teacher')) order by 1)`,
+      },
+      notActivatedCount: sql<number>`count(${users.id}) filter (where ${users.passwordHash} is null)::int`,
+    })
     .from(classes)
-    .where(and(eq(classes.schoolId, school.id), actor.role === 'admin' ? undefined : membershipCondition))
+    .leftJoin(classMembers, eq(classMembers.classId, classes.id))
+    .leftJoin(
+      users,
+      and(eq(users.id, classMembers.userId), eq(users.schoolId, school.id), eq(users.status, 'active')),
+    )
+    .groupBy(classes.id);
+}
+
+export async function listClasses(context: UserContext): Promise<ClassSummary[]> {
+  const rows = await selectClasses(context)
+    .where(buildOwnClassCondition(context))
     .orderBy(classes.grade, classes.name);
+  return rows.map(row => row.summary);
 }

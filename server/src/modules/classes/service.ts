@@ -1,10 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type SchoolContext, type UserContext } from '../../context.ts';
 import { getOnlyRow, isConstraintViolation } from '../../db/client.ts';
 import { ApiError, requireRow } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { recordAudit } from '../audit/service.ts';
-import { activeMembersOfClass, classSummaryColumns } from './list-classes.ts';
+import { selectClasses } from './list-classes.ts';
 import type { ClassDetail, ClassInput } from './schemas.ts';
 import { classes } from './tables.ts';
 
@@ -33,15 +33,9 @@ export async function lockClass(
 }
 
 export async function getClassDetail(context: SchoolContext, classId: string): Promise<ClassDetail> {
-  const rows = await context.db
-    .select({
-      ...classSummaryColumns,
-      notActivatedCount: sql<number>`(select count(*)::int ${activeMembersOfClass} and users.password_hash is null)`,
-    })
-    .from(classes)
-    .where(buildClassCondition(context, classId));
-  const detail = requireRow(rows, 'Class');
-  return { ...detail, canDelete: detail.studentCount === 0 };
+  const rows = await selectClasses(context).where(buildClassCondition(context, classId));
+  const { summary, notActivatedCount } = requireRow(rows, 'Class');
+  return { ...summary, notActivatedCount, canDelete: summary.studentCount === 0 };
 }
 
 export function createClass(outerContext: UserContext, input: ClassInput): Promise<ClassDetail> {

@@ -46,9 +46,14 @@ export async function listDormManagerIds(context: SchoolContext, studentId: stri
   return bed ? listBuildingManagerIds(context, bed.buildingId) : [];
 }
 
+/** Selects the ids of the buildings that `managerId` manages. */
+export function buildManagedBuildingQuery(managerId: string): SQL {
+  return sql`select building_id from dorm_managers where user_id = ${managerId}`;
+}
+
 /** True when `managerId` manages the building in `buildingIdColumn`. */
 export function buildManagedBuildingCondition(buildingIdColumn: SQLWrapper, managerId: string): SQL {
-  return sql`${buildingIdColumn} in (select building_id from dorm_managers where user_id = ${managerId})`;
+  return sql`${buildingIdColumn} in (${buildManagedBuildingQuery(managerId)})`;
 }
 
 /** True when the user in `userIdColumn` has a bed in a building that `managerId` manages. */

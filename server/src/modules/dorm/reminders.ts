@@ -36,7 +36,7 @@ export async function listReminders(context: UserContext): Promise<Reminders> {
   const { rows } = await context.db.execute<{ date: string }>(sql`
     select night.date from jsonb_to_recordset(${JSON.stringify(reminders)}::jsonb) as night(date date, "closesAt" timestamptz)
     where exists (
-      select from dorm_buildings where ${actorCondition} and ${buildCheckInRequiredCondition(sql`night.date`)})`);
+      select from dorm_buildings where ${actorCondition} and ${buildCheckInRequiredCondition(context.school.id, sql`night.date`)})`);
   return {
     items: reminders.filter(({ date, remindAt }) => remindAt > now && rows.some(row => row.date === date)),
   };

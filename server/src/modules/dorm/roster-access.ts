@@ -1,9 +1,9 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { ApiError, createFieldError, requireRow } from '../../http/errors.ts';
-import { buildSharedClassCondition } from '../classes/queries.ts';
+import { buildSharedClassQuery } from '../classes/queries.ts';
 import { classes } from '../classes/tables.ts';
-import { buildManagedBuildingCondition, listBuildingManagerIds, requireBuilding } from './queries.ts';
+import { buildManagedBuildingQuery, listBuildingManagerIds, requireBuilding } from './queries.ts';
 import type { RosterSource } from './roster-source.ts';
 import { getCurrentNight, getNight, type Night } from './rules.ts';
 import type { RosterScope } from './schemas.ts';
@@ -31,6 +31,11 @@ export async function resolveRosterScope(context: UserContext, scope: RosterScop
   return getNight(scope.date, school.timezone);
 }
 
+/** Like `IN`, which PostgreSQL would apply only after building the whole school's roster. */
+function matchSubquery(column: SQLWrapper, subquery: SQL): SQL {
+  return sql`${column} = any(array(${subquery}))`;
+}
+
 /** A teacher sees their classes, a dorm manager their buildings, and an administrator everyone. */
 export function buildScopeCondition(
   { actor }: UserContext,
@@ -39,11 +44,13 @@ export function buildScopeCondition(
 ): SQL | undefined {
   const { buildingId, classId } = scope;
   return and(
-    actor.role === 'teacher' ? buildSharedClassCondition(roster.userId, actor.id) : undefined,
-    actor.role === 'dormManager' ? buildManagedBuildingCondition(roster.buildingId, actor.id) : undefined,
+    actor.role === 'teacher' ? matchSubquery(roster.userId, buildSharedClassQuery(actor.id)) : undefined,
+    actor.role === 'dormManager'
+      ? matchSubquery(roster.buildingId, buildManagedBuildingQuery(actor.id))
+      : undefined,
     buildingId ? eq(roster.buildingId, buildingId) : undefined,
     classId
-      ? sql`${roster.userId} in (select user_id from class_members where class_id = ${classId})`
+      ? matchSubquery(roster.userId, sql`select user_id from class_members where class_id = ${classId}`)
       : undefined,
   );
 }

@@ -1,12 +1,14 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { and, eq } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import type { FileDownload } from '../../http/file-download.ts';
+import { getLocalDate, getLocalTime } from '../../utils/school-time.ts';
 import { buildSpreadsheet } from '../../utils/spreadsheet.ts';
 import { buildScopeCondition, resolveRosterScope } from './roster-access.ts';
 import { buildRosterSource } from './roster-source.ts';
 import { listRosterRooms } from './roster.ts';
-import type { RosterExportQuery } from './schemas.ts';
+import type { Night } from './rules.ts';
+import type { RosterExportQuery, RosterRoom, RosterScope } from './schemas.ts';
+import { dormBuildings } from './tables.ts';
 
 const LABELS = {
   en: {
@@ -47,12 +49,31 @@ const LABELS = {
   },
 };
 
+/** Reads one building at a time, because decoding a whole school's rows would block the event loop. */
+async function listAllRooms(context: UserContext, night: Night, scope: RosterScope): Promise<RosterRoom[]> {
+  const roster = buildRosterSource(context, night);
+  const scopeCondition = buildScopeCondition(context, roster, scope);
+  const buildings = await context.db
+    .select({ id: dormBuildings.id })
+    .from(roster)
+    .innerJoin(dormBuildings, eq(dormBuildings.id, roster.buildingId))
+    .where(scopeCondition)
+    .groupBy(dormBuildings.id)
+    .orderBy(dormBuildings.name);
+  const rooms: RosterRoom[] = [];
+  for (const { id } of buildings) {
+    rooms.push(
+      ...(await listRosterRooms(context, night, roster, and(scopeCondition, eq(roster.buildingId, id)))),
+    );
+  }
+  return rooms;
+}
+
 export async function exportRoster(context: UserContext, query: RosterExportQuery): Promise<FileDownload> {
   const { title, headers, lateReturn, statuses } = LABELS[query.language];
   const night = await resolveRosterScope(context, query);
-  const roster = buildRosterSource(context, night);
-  const rooms = await listRosterRooms(context, night, roster, buildScopeCondition(context, roster, query));
-  const timezone = tz(context.school.timezone);
+  const rooms = await listAllRooms(context, night, query);
+  const { timezone } = context.school;
 
   const rows = rooms.flatMap(({ buildingName, roomName, entries }) =>
     entries.map(entry => [
@@ -63,7 +84,7 @@ export async function exportRoster(context: UserContext, query: RosterExportQuer
       entry.student.accountNo,
       entry.student.classNames.join(', '),
       entry.isLate ? lateReturn : statuses[entry.status],
-      entry.at && format(entry.at, 'yyyy-MM-dd HH:mm', { in: timezone }),
+      entry.at && `${getLocalDate(entry.at, timezone)} ${getLocalTime(entry.at, timezone)}`,
       entry.markedBy?.name ?? null,
       entry.previousStatus && statuses[entry.previousStatus],
       entry.note,

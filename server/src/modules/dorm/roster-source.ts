@@ -32,17 +32,17 @@ export function getRosterParameters(context: SchoolContext, { date, closesAt }: 
 }
 
 /** For a query on `dorm_buildings`: true when check-in has started by `date` and the school is open then. */
-export function buildCheckInRequiredCondition(date: string | SQLWrapper): SQL {
+export function buildCheckInRequiredCondition(schoolId: string | SQLWrapper, date: string | SQLWrapper): SQL {
   return sql`(coalesce(dorm_buildings.check_in_start_date <= ${date}, false) and not exists (
     select from school_closures
-    where school_id = dorm_buildings.school_id and ${date} between start_date and end_date))`;
+    where school_id = ${schoolId} and ${date} between start_date and end_date))`;
 }
 
 /** Selects the residents who have no stored check for `night`, with the status that the rules give them. */
 export function selectUnrecordedResidents(db: Database, night: RosterParameters, condition: SQL | undefined) {
   const status = sql<NightStatus>`case
     when ${buildOnLeaveCondition(dormAssignments.userId, night.closesAt)} then 'leave'
-    when not ${buildCheckInRequiredCondition(night.date)} then 'notRequired'
+    when not ${buildCheckInRequiredCondition(night.schoolId, night.date)} then 'notRequired'
     else ${night.missingStatus} end`;
   return db
     .select({
@@ -66,7 +66,9 @@ export function selectUnrecordedResidents(db: Database, night: RosterParameters,
         lt(dormAssignments.assignedAt, night.closesAt),
         eq(users.role, 'student'),
         eq(users.status, 'active'),
-        sql`not exists (select from dorm_checks where user_id = dorm_assignments.user_id and date = ${night.date})`,
+        sql`not exists (
+          select from dorm_checks
+          where school_id = ${night.schoolId} and date = ${night.date} and user_id = dorm_assignments.user_id)`,
         condition,
       ),
     );

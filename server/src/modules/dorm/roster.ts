@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { UserContext } from '../../context.ts';
-import { matchSubstring } from '../../db/columns.ts';
+import { matchAnyId, matchSubstring } from '../../db/columns.ts';
 import { buildPage, decodeCursor } from '../../http/pagination.ts';
 import { defineTextSchema } from '../../http/schemas.ts';
 import { buildLeaveEndExpression, buildOnLeaveCondition } from '../oa/queries.ts';
@@ -24,8 +24,8 @@ function buildRoomOrder(roster: RosterSource): SQL {
   return sql`${dormBuildings.name}, length(${roster.roomName}), ${roster.roomName}`;
 }
 
-function compareRoom(roster: RosterSource, operator: '>' | '<=', { buildingName, roomName }: RoomKey): SQL {
-  return sql`(${buildRoomOrder(roster)}) ${sql.raw(operator)} (${buildingName}, length(${roomName}::text), ${roomName})`;
+function buildAfterRoomCondition(roster: RosterSource, { buildingName, roomName }: RoomKey): SQL {
+  return sql`(${buildRoomOrder(roster)}) > (${buildingName}, length(${roomName}::text), ${roomName})`;
 }
 
 function buildFilterCondition(
@@ -36,7 +36,7 @@ function buildFilterCondition(
   return and(
     search ? or(buildUserSearchCondition(search), matchSubstring(roster.roomName, search)) : undefined,
     filter === 'needsAttention' ? inArray(roster.status, ['absent', 'pending']) : undefined,
-    buildingName && roomName ? compareRoom(roster, '>', { buildingName, roomName }) : undefined,
+    buildingName && roomName ? buildAfterRoomCondition(roster, { buildingName, roomName }) : undefined,
   );
 }
 
@@ -92,19 +92,22 @@ export async function getRoster(context: UserContext, query: RosterQuery): Promi
     .where(scopeCondition)
     .groupBy(roster.status);
   const roomKeys = await db
-    .select({ buildingName: dormBuildings.name, roomName: roster.roomName })
+    .select({
+      buildingName: dormBuildings.name,
+      roomName: roster.roomName,
+      userIds: sql<string[]>`array_agg(${roster.userId})`,
+    })
     .from(roster)
-    .innerJoin(users, eq(users.id, roster.userId))
+    // PostgreSQL skips a left join unless the search refers to it.
+    .leftJoin(users, eq(users.id, roster.userId))
     .innerJoin(dormBuildings, eq(dormBuildings.id, roster.buildingId))
     .where(condition)
     .groupBy(dormBuildings.name, roster.roomName)
     .orderBy(buildRoomOrder(roster))
     .limit(query.limit + 1);
   const page = buildPage(roomKeys, query.limit, room => [room.buildingName, room.roomName]);
-  const lastRoom = page.items.at(-1);
-  const items = lastRoom
-    ? await listRosterRooms(context, night, roster, and(condition, compareRoom(roster, '<=', lastRoom)))
-    : [];
+  const userIds = page.items.flatMap(room => room.userIds);
+  const items = await listRosterRooms(context, night, roster, matchAnyId(roster.userId, userIds));
 
   return {
     ...night,

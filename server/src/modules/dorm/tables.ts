@@ -79,7 +79,7 @@ export const dormChecks = pgTable(
   table => [
     primaryKey({ columns: [table.userId, table.date] }),
     index().on(table.buildingId, table.date),
-    index().on(table.schoolId, table.date),
+    index().on(table.schoolId, table.date, table.userId),
   ],
 );
 

@@ -6,34 +6,31 @@ import { publishChange } from '../../realtime/events.ts';
 import { getLocalDate } from '../../utils/school-time.ts';
 import { getOwnClass, listOwnClasses } from '../classes/visibility.ts';
 import { notifyUsers } from '../notifications/service.ts';
-import { countRosterByStatus, listRoster, type StatusCount } from './roster.ts';
+import { countStudents, countStudentsByClass, listRoster, sumStatusCounts } from './roster.ts';
 import { REMINDER_INTERVAL_MINUTES } from './rules.ts';
-import type { ClassHealth, HealthCounts, HealthOverview, ReminderResult } from './schemas.ts';
+import type { ClassHealth, HealthOverview, ReminderResult } from './schemas.ts';
 import { healthReminders } from './tables.ts';
 
 function getToday({ now, school }: UserContext): string {
   return getLocalDate(now, school.timezone);
 }
 
-function buildCounts(statusCounts: StatusCount[], classId: string | null): HealthCounts {
-  const counts = { total: 0, well: 0, flagged: 0, onLeave: 0, pending: 0 };
-  for (const { status, studentCount } of statusCounts.filter(row => row.classId === classId)) {
-    counts[status] = studentCount;
-    counts.total += studentCount;
-  }
-  return counts;
-}
-
 export async function getHealthOverview(
   context: UserContext,
   date = getToday(context),
 ): Promise<HealthOverview> {
-  const ownClasses = await listOwnClasses(context);
-  const statusCounts = await countRosterByStatus(context, date);
+  const [ownClasses, counts, countsByClassId] = await Promise.all([
+    listOwnClasses(context),
+    countStudents(context, date),
+    countStudentsByClass(context, date),
+  ]);
   return {
     date,
-    counts: buildCounts(statusCounts, null),
-    classes: ownClasses.map(ownClass => ({ ...ownClass, counts: buildCounts(statusCounts, ownClass.id) })),
+    counts,
+    classes: ownClasses.map(ownClass => ({
+      ...ownClass,
+      counts: countsByClassId.get(ownClass.id) ?? sumStatusCounts([]),
+    })),
   };
 }
 
@@ -59,7 +56,7 @@ export async function getClassHealth(
 ): Promise<ClassHealth> {
   const ownClass = await getOwnClass(context, classId);
   const roster = await listRoster(context, date, classId);
-  const counts = buildCounts(await countRosterByStatus(context, date, classId), classId);
+  const counts = sumStatusCounts(roster.map(({ student }) => ({ status: student.status, studentCount: 1 })));
   const remindedAt = await findReminderTime(context, classId, date);
   const isReminderDue = remindedAt === null || remindedAt <= getReminderCutoff(context);
   return {

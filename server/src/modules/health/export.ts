@@ -1,9 +1,7 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
 import type { UserContext } from '../../context.ts';
 import type { FileDownload } from '../../http/file-download.ts';
 import type { Language } from '../../http/schemas.ts';
-import { getLocalDate } from '../../utils/school-time.ts';
+import { getLocalDate, getLocalTime } from '../../utils/school-time.ts';
 import { buildSpreadsheet, type Worksheet } from '../../utils/spreadsheet.ts';
 import { recordAudit } from '../audit/service.ts';
 import { getOwnClass } from '../classes/visibility.ts';
@@ -70,7 +68,7 @@ function buildRow(
     ...studentCells,
     checkIn.tempC,
     checkIn.symptoms.map(symptom => labels.symptoms[symptom]).join(labels.listSeparator),
-    format(new TZDate(checkIn.updatedAt, timezone), 'HH:mm'),
+    getLocalTime(checkIn.updatedAt, timezone),
     checkIn.hasLocation ? labels.withLocation : labels.withoutLocation,
   ];
 }

@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -51,7 +51,10 @@ export const healthCheckIns = pgTable(
   },
   table => [
     unique('health_check_ins_user_date_unique').on(table.userId, table.date),
-    index().on(table.schoolId, table.date),
+    index('health_check_ins_day_index').on(table.schoolId, table.date, table.userId),
+    index('health_check_ins_flagged_index')
+      .on(table.schoolId, table.date, table.userId)
+      .where(sql`flagged`),
     index('health_check_ins_position_index')
       .on(table.schoolId, table.submittedAt)
       .where(isNotNull(table.latitude)),

@@ -6,23 +6,19 @@ import { getAlertSummary } from '../alerts/view.ts';
 import { getApprovalSummary } from '../approvals/queries.ts';
 import { countPasswordResetRequests } from '../auth/queries.ts';
 import { listDormBuildings } from '../dorm/building-list.ts';
-import { countRosterByStatus } from '../health/roster.ts';
+import { countStudents } from '../health/roster.ts';
 import { schools } from '../schools/tables.ts';
 import { isTerminalOnline } from '../terminals/queries.ts';
 import { terminals } from '../terminals/tables.ts';
 import type { AdminHome, StaffHome } from './schemas.ts';
 
 async function getClassHealth(context: UserContext): Promise<StaffHome['classHealth']> {
-  const rows = await countRosterByStatus(context, getLocalDate(context.now, context.school.timezone));
-  const getCount = (status: (typeof rows)[number]['status']): number =>
-    rows.find(row => row.classId === null && row.status === status)?.studentCount ?? 0;
-  if (rows.length === 0) return null;
-  const submittedCount = getCount('well') + getCount('flagged');
-  return {
-    studentCount: submittedCount + getCount('pending'),
-    submittedCount,
-    flaggedCount: getCount('flagged'),
-  };
+  const { total, well, flagged, pending } = await countStudents(
+    context,
+    getLocalDate(context.now, context.school.timezone),
+  );
+  if (total === 0) return null;
+  return { studentCount: well + flagged + pending, submittedCount: well + flagged, flaggedCount: flagged };
 }
 
 export async function getStaffHome(context: UserContext): Promise<StaffHome> {

@@ -1,5 +1,6 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
+import { matchAnyId } from '../../db/columns.ts';
 import { ApiError, requireRow } from '../../http/errors.ts';
 import { buildPage, buildTextCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
 import { publishChange } from '../../realtime/events.ts';
@@ -12,6 +13,9 @@ import { users } from '../users/tables.ts';
 import { getNotice, isReminderAllowed } from './queries.ts';
 import type { Notice, RecipientCount } from './schemas.ts';
 import { noticeRecipients, notices, type NoticeRow } from './tables.ts';
+
+/** Up to this many unread recipients are fetched by id and sorted. More are found sooner in name order. */
+const MAX_SORTED_RECIPIENTS = 500;
 
 function selectOwnNotice(context: UserContext, noticeId: string) {
   return context.db
@@ -26,8 +30,11 @@ async function lockPublishedNotice(context: UserContext, noticeId: string): Prom
   return notice;
 }
 
-function buildUnreadCondition(noticeId: string): SQL | undefined {
-  return and(eq(noticeRecipients.noticeId, noticeId), isNull(noticeRecipients.readAt));
+function selectUnreadRecipients(context: UserContext, noticeId: string) {
+  return context.db
+    .select({ userId: noticeRecipients.userId })
+    .from(noticeRecipients)
+    .where(and(eq(noticeRecipients.noticeId, noticeId), isNull(noticeRecipients.readAt)));
 }
 
 export async function listUnreadRecipients(
@@ -36,14 +43,21 @@ export async function listUnreadRecipients(
   query: PageQuery,
 ): Promise<Page<UserSummary>> {
   requireRow(await selectOwnNotice(context, noticeId), 'Notice');
+  const recipients = await selectUnreadRecipients(context, noticeId).limit(MAX_SORTED_RECIPIENTS + 1);
+  const unreadCondition =
+    recipients.length > MAX_SORTED_RECIPIENTS
+      ? inArray(users.id, selectUnreadRecipients(context, noticeId))
+      : matchAnyId(
+          users.id,
+          recipients.map(recipient => recipient.userId),
+        );
   const rows = await context.db
     .select(userSummaryColumns)
     .from(users)
-    .innerJoin(noticeRecipients, eq(noticeRecipients.userId, users.id))
     .where(
       and(
         eq(users.schoolId, context.school.id),
-        buildUnreadCondition(noticeId),
+        unreadCondition,
         buildTextCursorCondition(query.cursor, users.name, users.id),
       ),
     )
@@ -59,10 +73,7 @@ export function remindUnreadRecipients(outerContext: UserContext, noticeId: stri
       throw new ApiError('REMINDER_TOO_SOON', `Recipients were reminded at ${remindedAt?.toISOString()}`);
     }
 
-    const recipients = await context.db
-      .select({ userId: noticeRecipients.userId })
-      .from(noticeRecipients)
-      .where(buildUnreadCondition(noticeId));
+    const recipients = await selectUnreadRecipients(context, noticeId);
     const recipientIds = recipients.map(recipient => recipient.userId);
     await context.db.update(notices).set({ remindedAt: context.now }).where(eq(notices.id, noticeId));
     await notifyUsers(context, recipientIds, {

@@ -47,6 +47,19 @@ test('stores a school notice for 20,000 recipients', { timeout: 60_000 }, async 
   expect((await publishNotice({ audience: { type: 'school' } })).body.delivery.recipientCount).toBe(20_000);
 });
 
+test('lists the unread recipients of a large audience by name', async () => {
+  const { school, publishNotice } = await createNoticeFixture();
+  await db.execute(sql`
+    insert into users (school_id, account_no, name, role, created_at)
+    select ${school.id}, 'B' || number, 'Aaron ' || number, 'student', now() from generate_series(100, 699) number`);
+  const admin = await school.createUser('admin');
+  const reader = await school.createUser('student', { name: 'Aaron 099' });
+  const { body: notice } = await publishNotice({ audience: { type: 'school' } }, admin);
+  await reader.post(`/notices/${notice.id}/read`);
+  const { body } = await admin.get(`/notices/${notice.id}/unread-recipients?limit=2`);
+  expect(body.items).toMatchObject([{ name: 'Aaron 100' }, { name: 'Aaron 101' }]);
+});
+
 test("refuses a class that is not the teacher's own", async () => {
   const { school, publishNotice } = await createNoticeFixture();
   expect((await publishNotice({}, await school.createUser('teacher'))).status).toBe(404);

@@ -65,7 +65,8 @@ export async function listSentNotices(
       ...listItemColumns,
       withdrawnAt: notices.withdrawnAt,
       recipientCount: sql<number>`(select count(*)::int from notice_recipients where notice_id = notices.id)`,
-      readCount: sql<number>`(select count(read_at)::int from notice_recipients where notice_id = notices.id)`,
+      unreadCount: sql<number>`(
+        select count(*)::int from notice_recipients where notice_id = notices.id and read_at is null)`,
     })
     .from(notices)
     .innerJoin(users, eq(users.id, notices.authorId))
@@ -78,7 +79,11 @@ export async function listSentNotices(
     )
     .orderBy(desc(notices.createdAt), desc(notices.id))
     .limit(query.limit + 1);
-  return buildPage(rows, query.limit, notice => [notice.createdAt, notice.id]);
+  const items = rows.map(({ unreadCount, ...notice }) => ({
+    ...notice,
+    readCount: notice.recipientCount - unreadCount,
+  }));
+  return buildPage(items, query.limit, notice => [notice.createdAt, notice.id]);
 }
 
 export function isReminderAllowed(remindedAt: NoticeRow['remindedAt'], now: Date): boolean {

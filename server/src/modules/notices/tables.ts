@@ -45,6 +45,7 @@ export const noticeRecipients = pgTable(
     primaryKey({ columns: [table.noticeId, table.userId] }),
     index('notice_recipients_list_index').on(table.userId, table.createdAt, table.noticeId),
     index('notice_recipients_unread_index').on(table.userId).where(isNull(table.readAt)),
+    index('notice_recipients_unread_notice_index').on(table.noticeId).where(isNull(table.readAt)),
   ],
 );
 

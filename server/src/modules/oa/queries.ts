@@ -1,5 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SchoolContext, UserContext } from '../../context.ts';
+import { buildSharedClassCondition } from '../classes/queries.ts';
+import { buildManagedResidentCondition } from '../dorm/queries.ts';
 import { oaRequests, type ApproverRole } from './tables.ts';
 
 /** True when the user in `userIdColumn` has leave in `status` that includes `instant`. */
@@ -25,30 +27,38 @@ export function buildLeaveEndExpression(
 }
 
 /**
- * Selects the `id`, `name` and `role` of the users who can decide a step now: the requester's active class teachers or
- * dorm managers, as `approverRole` says, or else the administrators. It never selects the requester.
+ * Stops PostgreSQL from rewriting an IN `condition` as a join. It then runs the subquery once for the whole
+ * statement, and tests each row with a hash lookup.
+ */
+function preventJoinRewrite(condition: SQL): SQL {
+  return sql`((${condition}) is true)`;
+}
+
+/**
+ * Selects the `id` and `role` of the users who can decide a step now: the requester's active class teachers or
+ * dorm managers, as `approverRole` says, or else the administrators. It never selects the requester, and
+ * selects a teacher once for each class that they share.
  */
 function buildApproverQuery(schoolId: string, requesterId: SQLWrapper, approverRole: SQLWrapper): SQL {
+  const selectActiveIds = (role: ApproverRole): SQL =>
+    sql`select id from users where school_id = ${schoolId} and role = ${role} and status = 'active'`;
   return sql`(
     with assigned as (
-      select id, name from users
-      where ${approverRole} = 'teacher' and role = 'teacher' and status = 'active' and id <> ${requesterId}
-        and id in (
-          select peer.user_id from class_members own join class_members peer on peer.class_id = own.class_id
-          where own.user_id = ${requesterId})
+      select peer.user_id as id, 'teacher' as role
+      from class_members own join class_members peer on peer.class_id = own.class_id
+      where ${approverRole} = 'teacher' and own.user_id = ${requesterId} and peer.user_id <> ${requesterId}
+        and ${preventJoinRewrite(sql`peer.user_id in (${selectActiveIds('teacher')})`)}
       union all
-      select id, name from users
-      where ${approverRole} = 'dormManager' and role = 'dormManager' and status = 'active' and id <> ${requesterId}
-        and id in (
-          select dorm_managers.user_id from dorm_assignments
-          join dorm_rooms on dorm_rooms.id = dorm_assignments.dorm_room_id
-          join dorm_managers on dorm_managers.building_id = dorm_rooms.building_id
-          where dorm_assignments.user_id = ${requesterId}))
-    select id, name, ${approverRole} as role from assigned
+      select manager.user_id, 'dormManager' from dorm_assignments
+      join dorm_rooms on dorm_rooms.id = dorm_assignments.dorm_room_id
+      join dorm_managers manager on manager.building_id = dorm_rooms.building_id
+      where ${approverRole} = 'dormManager' and dorm_assignments.user_id = ${requesterId}
+        and manager.user_id <> ${requesterId}
+        and ${preventJoinRewrite(sql`manager.user_id in (${selectActiveIds('dormManager')})`)})
+    select id, role from assigned
     union all
-    select id, name, role from users
-    where school_id = ${schoolId} and role = 'admin' and status = 'active' and id <> ${requesterId}
-      and not exists (select from assigned))`;
+    select id, 'admin' from (${selectActiveIds('admin')}) admins
+    where id <> ${requesterId} and not exists (select from assigned))`;
 }
 
 export type Approver = { id: string; name: string; role: ApproverRole };
@@ -59,7 +69,9 @@ export async function listApprovers(
   approverRole: ApproverRole,
 ): Promise<Approver[]> {
   const query = buildApproverQuery(context.school.id, sql`${requesterId}::uuid`, sql`${approverRole}::text`);
-  return (await context.db.execute<Approver>(sql`select * from ${query} approver order by name, id`)).rows;
+  const { rows } = await context.db.execute<Approver>(sql`
+    select id, name, role from users where id in (select id from ${query} approver) order by name, id`);
+  return rows;
 }
 
 /** For a query on `oa_requests` without an alias: the role of the first undecided step. */
@@ -94,4 +106,18 @@ export function buildVisibleCondition(context: UserContext): SQL {
   return sql`(${schoolCondition} and (oa_requests.requester_id = ${actor.id} or exists (
     select from oa_steps step where step.request_id = oa_requests.id
       and (step.approver_id = ${actor.id} or ${buildEligibilityCondition(context, sql`step.approver_role`)}))))`;
+}
+
+/**
+ * Matches the same rows as `buildDecidableCondition`, for a scan of all the school's pending requests.
+ * It skips the approver lookup for a requester outside a teacher's classes or a dorm manager's buildings.
+ */
+export function buildApprovalQueueCondition(context: UserContext): SQL {
+  const { actor } = context;
+  const decidableCondition = buildDecidableCondition(context);
+  if (actor.role === 'admin') return decidableCondition;
+  const buildRequesterCondition =
+    actor.role === 'teacher' ? buildSharedClassCondition : buildManagedResidentCondition;
+  const requesterCondition = buildRequesterCondition(oaRequests.requesterId, actor.id);
+  return sql`(${preventJoinRewrite(requesterCondition)} and ${decidableCondition})`;
 }

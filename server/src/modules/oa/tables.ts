@@ -38,7 +38,7 @@ export const oaRequests = pgTable(
       .on(table.schoolId, table.createdAt, table.id)
       .where(sql`status = 'pending'`),
     index('oa_requests_leave_index')
-      .on(table.endsAt)
+      .on(table.status, table.endsAt, table.startsAt, table.requesterId)
       .where(sql`type = 'leave'`),
   ],
 );

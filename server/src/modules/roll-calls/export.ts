@@ -1,9 +1,7 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
 import type { UserContext } from '../../context.ts';
 import type { FileDownload } from '../../http/file-download.ts';
 import type { Language } from '../../http/schemas.ts';
-import { getLocalDate } from '../../utils/school-time.ts';
+import { formatLocalDateTime, getLocalDate } from '../../utils/school-time.ts';
 import { buildSpreadsheet } from '../../utils/spreadsheet.ts';
 import { getRollCallReport, selectEntries } from './report.ts';
 import type { RollCallTotals } from './schemas.ts';
@@ -80,7 +78,7 @@ export async function exportRollCall(
   const labels = LABELS[language];
   const { timezone } = context.school;
   const formatTime = (instant: Date | null): string | null =>
-    instant && format(new TZDate(instant, timezone), 'yyyy-MM-dd HH:mm:ss');
+    instant && formatLocalDateTime(instant, timezone);
 
   const overviewRow = [
     labels[report.kind],

@@ -10,6 +10,7 @@ import type { EntryListQuery, RollCall, RollCallEntry, RollCallReport, RollCallT
 import { rollCallEntries } from './tables.ts';
 
 const markers = alias(users, 'markers');
+const classNameCollator = new Intl.Collator('en', { numeric: true });
 
 function buildEntryCondition(context: UserContext, rollCall: RollCall): SQL | undefined {
   return and(eq(rollCallEntries.rollCallId, rollCall.id), buildEntryScopeCondition(context));
@@ -58,7 +59,7 @@ async function countEntries(
   }
   const classes = [...groupsByClass]
     .map(([className, classGroups]) => ({ className, totals: sumGroups(classGroups) }))
-    .sort((a, b) => (a.className ?? '').localeCompare(b.className ?? '', 'en', { numeric: true }));
+    .sort((a, b) => classNameCollator.compare(a.className ?? '', b.className ?? ''));
   return { totals: sumGroups(groups), classes };
 }
 
