@@ -332,7 +332,8 @@ CREATE TABLE "messages" (
 	"recipient_id" uuid NOT NULL,
 	"text" text NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "messages_client_id_unique" UNIQUE("sender_id","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "threads" (

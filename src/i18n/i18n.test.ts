@@ -35,3 +35,15 @@ test.each([
 ])('every %s of the API has a text', (schemaName, texts) => {
   expect(Object.keys(texts).sort()).toEqual([...schemas[schemaName].enum].sort());
 });
+
+test.each(Object.keys(resources))('a notification text in %s uses only the params of its kind', language => {
+  const definitions = schemas.NotificationKind['x-definitions'];
+  const usesUnknownParam = ([key, text]) => {
+    const [kind, textName] = key.split('.');
+    const { requiredParams = [], optionalParams = [] } = definitions[kind];
+    const isVariant = textName.includes('_');
+    const paramNames = isVariant ? [...requiredParams, ...optionalParams] : requiredParams;
+    return [...text.matchAll(/{{(\w+)/g)].some(([, name]) => !paramNames.includes(name));
+  };
+  expect(listEntries(resources[language].translation.notificationKinds).filter(usesUnknownParam)).toEqual([]);
+});

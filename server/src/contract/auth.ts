@@ -9,6 +9,6 @@ export const authContract = {
     BIOMETRIC_NOT_ENROLLED: 409,
     ACCOUNT_LOCKED: 423,
   },
-  notificationKinds: { passwordResetRequested: 'account' },
+  notificationKinds: { passwordResetRequested: { category: 'account', requiredParams: ['name'] } },
   auditActions: [],
 } as const satisfies DomainContract;

@@ -11,12 +11,12 @@ export const cardContract = {
     TOP_UP_ALREADY_REVERSED: 409,
   },
   notificationKinds: {
-    cardLowBalance: 'card',
-    cardToppedUp: 'card',
-    cardTopUpReversed: 'card',
-    cardRefunded: 'card',
-    cardReplaced: 'card',
-    cardUseBlocked: 'card',
+    cardLowBalance: { category: 'card', requiredParams: ['balance'] },
+    cardToppedUp: { category: 'card', requiredParams: ['amount'] },
+    cardTopUpReversed: { category: 'card', requiredParams: ['amount'] },
+    cardRefunded: { category: 'card', requiredParams: ['amount'] },
+    cardReplaced: { category: 'card', requiredParams: ['cardNoSuffix'] },
+    cardUseBlocked: { category: 'card' },
   },
   auditActions: [
     'cardToppedUp',

@@ -10,7 +10,7 @@ export const dormContract = {
     DORM_BUILDING_IN_USE: 409,
     DORM_START_DATE_IN_PAST: 409,
   },
-  notificationKinds: { dormStudentsAbsent: 'dorm' },
+  notificationKinds: { dormStudentsAbsent: { category: 'dorm', requiredParams: ['count', 'date'] } },
   auditActions: [
     'dormBuildingCreated',
     'dormBuildingUpdated',

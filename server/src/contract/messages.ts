@@ -10,9 +10,9 @@ export const messagesContract = {
     FILE_TYPE_UNSUPPORTED: 415,
   },
   notificationKinds: {
-    noticePublished: 'notices',
-    noticeReminder: 'notices',
-    messageReceived: 'messages',
+    noticePublished: { category: 'notices', requiredParams: ['title', 'authorName'] },
+    noticeReminder: { category: 'notices', requiredParams: ['title', 'authorName'] },
+    messageReceived: { category: 'messages', requiredParams: ['senderName'] },
   },
   auditActions: ['noticePublished', 'noticeWithdrawn'],
 } as const satisfies DomainContract;

@@ -2,6 +2,6 @@ import type { DomainContract } from './types.ts';
 
 export const notificationsContract = {
   errorStatuses: {},
-  notificationKinds: { test: 'account' },
+  notificationKinds: { test: { category: 'account' } },
   auditActions: [],
 } as const satisfies DomainContract;

@@ -9,11 +9,11 @@ export const oaContract = {
     OA_LEAVE_NOT_IN_PROGRESS: 409,
   },
   notificationKinds: {
-    oaApprovalRequested: 'approvals',
-    oaStepApproved: 'approvals',
-    oaApproved: 'approvals',
-    oaRejected: 'approvals',
-    oaLeaveFiled: 'approvals',
+    oaApprovalRequested: { category: 'approvals', requiredParams: ['name'] },
+    oaStepApproved: { category: 'approvals', requiredParams: ['name'] },
+    oaApproved: { category: 'approvals', requiredParams: ['name'] },
+    oaRejected: { category: 'approvals', requiredParams: ['name'] },
+    oaLeaveFiled: { category: 'approvals', requiredParams: ['name'] },
   },
   auditActions: [],
 } as const satisfies DomainContract;

@@ -9,12 +9,12 @@ export const safetyContract = {
     ROLL_CALL_ENTRY_CHANGED: 409,
   },
   notificationKinds: {
-    alertOpened: 'safety',
-    alertEscalated: 'safety',
-    helpRequestAcknowledged: 'safety',
-    helpRequestWithdrawn: 'safety',
-    rollCallStarted: 'safety',
-    rollCallPrompt: 'safety',
+    alertOpened: { category: 'safety', optionalParams: ['context', 'name'] },
+    alertEscalated: { category: 'safety', optionalParams: ['context', 'name'] },
+    helpRequestAcknowledged: { category: 'safety', requiredParams: ['name'] },
+    helpRequestWithdrawn: { category: 'safety', requiredParams: ['name'] },
+    rollCallStarted: { category: 'safety', requiredParams: ['context'] },
+    rollCallPrompt: { category: 'safety', requiredParams: ['context'] },
   },
   auditActions: ['rollCallStarted', 'rollCallEnded'],
 } as const satisfies DomainContract;

@@ -14,9 +14,17 @@ export const NOTIFICATION_CATEGORIES = [
 ] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
+export interface NotificationDefinition {
+  category: NotificationCategory;
+  /** The params that every notification of the kind has. The app's texts can use them as variables. */
+  requiredParams?: readonly string[];
+  /** The params that only some have. Only a text variant, which the `context` param selects, can use them. */
+  optionalParams?: readonly string[];
+}
+
 /** The identifiers that a domain adds to the API. The app has a translation for each one. */
 export interface DomainContract {
   errorStatuses: Record<string, ClientErrorStatusCode | ServerErrorStatusCode>;
-  notificationKinds: Record<string, NotificationCategory>;
+  notificationKinds: Record<string, NotificationDefinition>;
   auditActions: readonly string[];
 }

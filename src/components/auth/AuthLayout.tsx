@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDevice } from '../../device/DeviceContext';
 import { gradients, PaletteContext, signInPalette, spacing } from '../../theme';
+import { KeyboardAvoider } from '../common';
 
 interface AuthLayoutProps {
   align?: 'center' | 'top';
@@ -16,7 +17,7 @@ export function AuthLayout({ align = 'center', children }: AuthLayoutProps): Rea
     <PaletteContext value={signInPalette}>
       <StatusBar barStyle="light-content" />
       <Gradient colors={gradients.signIn} direction="vertical" style={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoider style={styles.fill}>
           <SafeAreaView style={styles.fill}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -25,7 +26,7 @@ export function AuthLayout({ align = 'center', children }: AuthLayoutProps): Rea
               {children}
             </ScrollView>
           </SafeAreaView>
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
       </Gradient>
     </PaletteContext>
   );

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { emitAppState, simulateBackground } from '../../../test/appState';
 import { createFakeServer } from '../../../test/fake-server';
 import { FAKE_PASSWORD } from '../../../test/fake-server/core';
 import { createSignedInDevice, fillField, launchApp, pressControl } from '../../../test/renderApp';
@@ -18,25 +19,11 @@ async function createDevice({ promptStatus = 'succeeded', isBiometricUnlockEnabl
 const findContent = () => screen.findByRole('tab', { name: 'Home' });
 const queryContent = () => screen.queryByRole('tab', { name: 'Home' });
 
-function emitAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([eventName]) => eventName === 'change');
-  act(() => listeners.forEach(([, listener]) => listener(state)));
-}
-
 /** Launches and unlocks the app. Later prompts are cancelled. */
 async function launchUnlockedApp(options = {}) {
   const device = launchApp(await createDevice(options));
   await findContent();
   device.biometrics.prompt.mockResolvedValue({ status: 'cancelled' });
-}
-
-function simulateBackground(durationMs) {
-  const now = Date.now();
-  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(now - durationMs);
-  emitAppState('background');
-  dateNow.mockReturnValue(now);
-  emitAppState('active');
-  dateNow.mockRestore();
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());

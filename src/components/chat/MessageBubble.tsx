@@ -30,7 +30,11 @@ export function MessageBubble({
   return (
     <Column gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
       <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
-        <Text selectable color={isOwn ? 'inverse' : 'default'}>
+        <Text
+          selectable={!hasFailed}
+          aria-label={isOwn ? t('messages.ownPreview', { text }) : undefined}
+          color={isOwn ? 'inverse' : 'default'}
+        >
           {text}
         </Text>
       </View>

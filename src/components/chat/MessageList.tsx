@@ -1,5 +1,5 @@
 import { Chat, type MessageType } from '@flyerhq/react-native-chat-ui';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../services/account';
@@ -8,7 +8,7 @@ import type { PagedQuery } from '../../services/query/usePagedQuery';
 import { spacing, useStyles } from '../../theme';
 import type { Schema } from '../../types/api';
 import { useFormatters } from '../../utils/useFormatters';
-import { Button } from '../common';
+import { Button, Sheet } from '../common';
 import { buildChatTheme } from './chatTheme';
 import { MessageBubble, type BubbleContent } from './MessageBubble';
 
@@ -63,12 +63,33 @@ function useChatMessages({ history, outbox }: MessageListProps): MessageType.Tex
   ];
 }
 
+/** chat-ui makes a bubble one accessibility element, so a screen reader cannot reach the buttons inside it. */
+function FailedMessageSheet(props: { clientId: string; outbox: Outbox; onClose(): void }): ReactElement {
+  const { clientId, outbox, onClose } = props;
+  const { t } = useTranslation();
+  const runAction = (action: (clientId: string) => void): void => {
+    onClose();
+    action(clientId);
+  };
+  return (
+    <Sheet title={t('messages.notSent')} onClose={onClose}>
+      <Button label={t('messages.sendAgain')} onPress={() => runAction(outbox.retry)} />
+      <Button
+        variant="destructive"
+        label={t('messages.deleteMessage')}
+        onPress={() => runAction(outbox.remove)}
+      />
+    </Sheet>
+  );
+}
+
 export function MessageList({ history, outbox }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { user } = useAccount();
   const theme = useStyles(buildChatTheme);
   const messages = useChatMessages({ history, outbox });
+  const [pressedId, setPressedId] = useState<string | null>(null);
   const loadEarlierMessages = async (): Promise<void> => {
     await history.fetchNextPage({ cancelRefetch: false });
   };
@@ -82,31 +103,35 @@ export function MessageList({ history, outbox }: MessageListProps): ReactElement
   );
 
   return (
-    <Chat
-      user={{ id: user.id }}
-      messages={messages}
-      theme={theme}
-      customDateHeaderText={formatDateTime}
-      isLastPage={!history.hasNextPage}
-      onEndReached={loadEarlierMessages}
-      flatListProps={{
-        contentContainerStyle: styles.content,
-        keyboardShouldPersistTaps: 'handled',
-        ListFooterComponent: history.hasNextPage ? earlierButton : null,
-      }}
-      renderBubble={({ message }) => (
-        <MessageBubble
-          {...(message.metadata as BubbleContent)}
-          onRetry={() => outbox.retry(message.id)}
-          onDelete={() => outbox.remove(message.id)}
-        />
+    <>
+      <Chat
+        user={{ id: user.id }}
+        messages={messages}
+        theme={theme}
+        customDateHeaderText={formatDateTime}
+        isLastPage={!history.hasNextPage}
+        onEndReached={loadEarlierMessages}
+        flatListProps={{
+          contentContainerStyle: styles.content,
+          keyboardShouldPersistTaps: 'handled',
+          ListFooterComponent: history.hasNextPage ? earlierButton : null,
+        }}
+        renderBubble={({ message }) => (
+          <MessageBubble
+            {...(message.metadata as BubbleContent)}
+            onRetry={() => outbox.retry(message.id)}
+            onDelete={() => outbox.remove(message.id)}
+          />
+        )}
+        onMessagePress={({ id, metadata }) => metadata?.hasFailed && setPressedId(id)}
+        // The composer is the screen's footer, which already avoids the keyboard.
+        customBottomComponent={() => null}
+        onSendPress={({ text }) => outbox.send(text)}
+      />
+      {!!pressedId && (
+        <FailedMessageSheet clientId={pressedId} outbox={outbox} onClose={() => setPressedId(null)} />
       )}
-      // A screen reader activates the whole bubble and cannot reach the buttons inside it.
-      onMessagePress={message => outbox.retry(message.id)}
-      // The composer is the screen's footer, which already avoids the keyboard.
-      customBottomComponent={() => null}
-      onSendPress={({ text }) => outbox.send(text)}
-    />
+    </>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, spacing, useStyles, type Palette } from '../../theme';
 import { IconButton } from './Button';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
 
 interface ScreenLayoutProps {
@@ -36,11 +37,7 @@ export function ScreenLayout({
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, safeArea]}
-    >
+    <KeyboardAvoider keyboardVerticalOffset={-bottomInset} style={[styles.screen, safeArea]}>
       <View style={[styles.header, isTab ? styles.tabHeader : styles.stackHeader]}>
         {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
         <View style={styles.fill}>
@@ -62,7 +59,7 @@ export function ScreenLayout({
       </View>
       <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {!!footer && <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

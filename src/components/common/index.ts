@@ -9,6 +9,7 @@ export * from './DateStrip';
 export * from './DateTimeInput';
 export * from './ErrorBoundary';
 export * from './Icon';
+export * from './KeyboardAvoider';
 export * from './List';
 export * from './Logo';
 export * from './OptionSheet';

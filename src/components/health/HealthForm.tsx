@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { useSubmitHealthCheckIn } from '../../services/health';
 import type { Schema } from '../../types/api';
@@ -40,6 +40,7 @@ export function HealthForm({ today, query, headerActions, onSubmitted }: HealthF
   const { positionState, requestPosition } = usePosition();
   const submitCheckIn = useSubmitHealthCheckIn();
   const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
+  const temperatureInputRef = useRef<TextInput>(null);
 
   const { date, temperatureText, symptoms } = values;
   const temperatureError = validateTemperature(temperatureText, today);
@@ -48,7 +49,12 @@ export function HealthForm({ today, query, headerActions, onSubmitted }: HealthF
 
   const submitForm = (): void => {
     setHasAttemptedSubmit(true);
-    if (tempC === null) return haptics.trigger('failure');
+    if (tempC === null) {
+      haptics.trigger('failure');
+      // Focus scrolls the field and its error into view.
+      temperatureInputRef.current?.focus();
+      return;
+    }
     Keyboard.dismiss();
     const position = positionState.status === 'located' ? positionState.position : null;
     const onSuccess = (checkIn: Schema<'HealthCheckIn'>): void => {
@@ -80,6 +86,7 @@ export function HealthForm({ today, query, headerActions, onSubmitted }: HealthF
         {() => (
           <>
             <TemperatureCard
+              inputRef={temperatureInputRef}
               text={temperatureText}
               limits={today}
               error={hasAttemptedSubmit ? temperatureError : null}

@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
+import { useNotificationPermission } from '../../services/notifications';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { updatePreferences } from '../../store/slices/preferencesSlice';
 import { useTheme } from '../../theme';
 import { useFormatters } from '../../utils/useFormatters';
-import { useIsAppActive } from '../../utils/useIsAppActive';
 import { Banner, Icon, ListGroup, ListRow, SwitchRow } from '../common';
 
 const DEFAULT_REMINDER_MINUTE = 7 * 60 + 30;
@@ -43,19 +44,32 @@ function ReminderTimeRow({
   );
 }
 
+/** Says why an enabled reminder cannot appear, and opens the setting that blocks it. */
+function BlockedReminderBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, enableNotifications } = useNotificationPermission();
+  const isMuted = useAppSelector(state => state.preferences.mutedCategories.includes('health'));
+  const appearance = { tone: 'amber', icon: 'notifications-off-outline' } as const;
+  if (status !== undefined && status !== 'granted') {
+    return <Banner {...appearance} message={t('health.remindersBlocked')} onPress={enableNotifications} />;
+  }
+  if (!isMuted) return null;
+  return (
+    <Banner
+      {...appearance}
+      message={t('health.remindersMuted')}
+      onPress={() => navigation.navigate('NotificationPreferences')}
+    />
+  );
+}
+
 export function HealthReminderSettings(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { notifications, links } = useDevice();
-  const isAppActive = useIsAppActive();
+  const { notifications } = useDevice();
   const reminderMinute = useAppSelector(state => state.preferences.healthReminderMinute);
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const isEnabled = reminderMinute !== null;
-
-  useEffect(() => {
-    if (isEnabled && isAppActive)
-      void notifications.permission.getStatus().then(status => setIsPermissionDenied(status !== 'granted'));
-  }, [isEnabled, isAppActive, notifications]);
 
   const setReminderMinute = (healthReminderMinute: number | null): void => {
     dispatch(updatePreferences({ healthReminderMinute }));
@@ -78,14 +92,7 @@ export function HealthReminderSettings(): ReactElement {
         />
         {isEnabled && <ReminderTimeRow minuteOfDay={reminderMinute} onChange={setReminderMinute} />}
       </ListGroup>
-      {isEnabled && isPermissionDenied && (
-        <Banner
-          tone="amber"
-          icon="notifications-off-outline"
-          message={t('health.remindersBlocked')}
-          onPress={links.openSettings}
-        />
-      )}
+      {isEnabled && <BlockedReminderBanner />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
@@ -15,6 +15,7 @@ import {
 import { TemperatureScale } from './TemperatureScale';
 
 interface TemperatureCardProps {
+  inputRef: Ref<TextInput>;
   text: string;
   limits: TemperatureLimits;
   error: TemperatureError | null;
@@ -35,7 +36,13 @@ function StepButton({ direction, onPress }: { direction: 1 | -1; onPress(): void
   );
 }
 
-export function TemperatureCard({ text, limits, error, onChangeText }: TemperatureCardProps): ReactElement {
+export function TemperatureCard({
+  inputRef,
+  text,
+  limits,
+  error,
+  onChangeText,
+}: TemperatureCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = useTheme();
   const styles = useStyles(buildStyles);
@@ -60,6 +67,7 @@ export function TemperatureCard({ text, limits, error, onChangeText }: Temperatu
         <StepButton direction={-1} onPress={() => selectText(stepTemperature(text, -1, limits))} />
         <Row gap="none" align="flex-end">
           <TextInput
+            ref={inputRef}
             aria-label={t('health.temperature')}
             value={text}
             onChangeText={onChangeText}

@@ -125,6 +125,15 @@ test('a message from the open chat is marked as read instead of displayed', asyn
   expect(device.notifications.displayed).toEqual([]);
 });
 
+test('the messages of one sender share one entry in the notification tray', async () => {
+  const { device, notify } = await createFixture();
+  for (const subjectId of ['sender-1', 'sender-1', 'sender-2'])
+    await notify({ kind: 'messageReceived', category: 'messages', subjectId });
+  await runHeadlessCatchUp(device);
+
+  expect(device.notifications.displayed).toHaveLength(2);
+});
+
 test('the app badge follows the unread count', async () => {
   const { device, notify, launch } = await createFixture();
   await launch();

@@ -58,6 +58,7 @@ export const health = {
   reminderTime: 'Remind me at',
   reminderBody: 'Today’s check-in takes a few seconds.',
   remindersBlocked: 'Notifications are off, so the reminder cannot appear. Open Settings.',
+  remindersMuted: 'You muted health notifications, so the reminder cannot appear. Turn them on.',
   classHealth: 'Class health',
   allClasses: 'All classes',
   date: 'Date',

@@ -24,6 +24,8 @@ export const messages = {
   sent: 'Sent',
   readAt: 'Read {{time}}',
   notSent: 'Not sent',
+  sendAgain: 'Send again',
+  deleteMessage: 'Delete message',
   offline: 'You need a connection to send a message.',
   closed: 'You no longer share a class, so this chat is read-only.',
   errors: { CHAT_NOT_ALLOWED: 'Only a student and a teacher who share a class can chat.' },

@@ -60,6 +60,7 @@ export const health: typeof english = {
   reminderTime: '提醒时间',
   reminderBody: '今天的打卡只需几秒钟。',
   remindersBlocked: '通知已关闭，无法显示提醒。前往设置开启。',
+  remindersMuted: '你已关闭健康类通知，无法显示提醒。前往开启。',
   classHealth: '班级健康',
   allClasses: '全部班级',
   date: '日期',

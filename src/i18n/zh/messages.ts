@@ -23,6 +23,8 @@ export const messages: typeof english = {
   sent: '已发送',
   readAt: '已读 {{time}}',
   notSent: '发送失败',
+  sendAgain: '重新发送',
+  deleteMessage: '删除消息',
   offline: '发送消息需要网络连接。',
   closed: '你们已不在同一班级，只能查看历史消息。',
   errors: { CHAT_NOT_ALLOWED: '只有同一班级的师生之间可以私信。' },

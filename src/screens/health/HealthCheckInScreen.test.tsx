@@ -163,3 +163,14 @@ test('cancels every reminder when the switch is turned off', async () => {
 
   await waitFor(() => expect(listReminderIds(device)).toEqual([]));
 });
+
+test('says that the reminder cannot appear while health notifications are muted', async () => {
+  const server = createFakeServer();
+  const device = await createSignedInDevice(server, server.createUser());
+  await device.keyValueStorage.setItem('preferences', JSON.stringify({ mutedCategories: ['health'] }));
+  launchApp(device, 'health-history');
+
+  await setReminderEnabled(true);
+
+  expect(await screen.findByText(/You muted health notifications/)).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { simulateBackground } from '../../../test/appState';
 import { createFakeServer } from '../../../test/fake-server';
 import { Refusal } from '../../../test/fake-server/core';
-import { fillField, launchApp, pressControl, renderApp } from '../../../test/renderApp';
+import { createSignedInDevice, fillField, launchApp, pressControl, renderApp } from '../../../test/renderApp';
 
 function createFixture() {
   const server = createFakeServer();
@@ -58,6 +60,22 @@ test('shows an incoming message and marks it as read', async () => {
 
   expect(await screen.findByText('How are you feeling?')).toBeOnTheScreen();
   await waitFor(() => expect(server.messages[0].readAt).not.toBeNull());
+});
+
+test('leaves a message unread while the app is locked', async () => {
+  const { server, student, teacher, chatLink } = createFixture();
+  const device = await createSignedInDevice(server, student);
+  await device.keyValueStorage.setItem('preferences', JSON.stringify({ isBiometricUnlockEnabled: true }));
+  AppState.addEventListener.mockClear();
+  launchApp(device, chatLink);
+  await screen.findByText('No messages yet');
+  device.biometrics.prompt.mockResolvedValue({ status: 'cancelled' });
+  simulateBackground(60 * 60_000);
+
+  act(() => void server.sendMessage(teacher, student, 'Are you there?'));
+
+  await screen.findByText('Are you there?', { includeHiddenElements: true });
+  expect(server.messages[0].readAt).toBeNull();
 });
 
 test('shows when the other user has read a message', async () => {
@@ -119,6 +137,19 @@ test('deletes a failed message', async () => {
   await sendText('Hello');
 
   await pressControl('Delete');
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test("offers a failed message's actions when its bubble is pressed", async () => {
+  const fixture = createFixture();
+  failFirstSend(fixture);
+  await fixture.openChat();
+  await sendText('Hello');
+  await screen.findByText('Not sent');
+
+  fireEvent.press(screen.getByText('Hello'));
+  await pressControl('Delete message');
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsScreenVisible } from '../../components/auth/useIsScreenVisible';
 import { MessageComposer } from '../../components/chat/MessageComposer';
 import { MessageList } from '../../components/chat/MessageList';
 import {
@@ -23,7 +24,6 @@ import { useMessageReadReceipt, useMessages, useOutbox, useThread } from '../../
 import { spacing } from '../../theme';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-import { useIsAppActive } from '../../utils/useIsAppActive';
 
 function ChatTitle({ thread: { peer, sharedClassNames } }: { thread: Schema<'Thread'> }): ReactElement {
   const { t } = useTranslation();
@@ -54,8 +54,7 @@ function ChatContent({ peerId }: { peerId: string }): ReactElement {
   const messages = getVisibleData(history);
   const outbox = useOutbox(peerId, messages);
 
-  const isAppActive = useIsAppActive();
-  const isVisible = useIsFocused() && isAppActive;
+  const isVisible = useIsScreenVisible();
   const lastUnreadMessage = messages?.find(message => message.senderId === peerId && !message.readAt);
   useMessageReadReceipt(peerId, isVisible ? lastUnreadMessage?.id : undefined);
 

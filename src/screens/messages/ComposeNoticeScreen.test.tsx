@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServer } from '../../../test/fake-server';
 import { Refusal } from '../../../test/fake-server/core';
 import { buildLocalFile } from '../../../test/fakes/files';
@@ -48,6 +48,18 @@ test('explains an audience without members', async () => {
   await pressControl('Review and send');
 
   expect(await screen.findByText(/Nobody is in that audience yet/)).toBeOnTheScreen();
+});
+
+test('clears the message about an empty audience when another is chosen', async () => {
+  const { server } = await openForm();
+  server.route('POST', '/notices/recipient-count', () => ({ recipientCount: 0 }));
+  await fillForm();
+  await pressControl('Review and send');
+  await screen.findByText(/Nobody is in that audience yet/);
+
+  await pressControl('Whole school', 'tab');
+
+  await waitFor(() => expect(screen.queryByText(/Nobody is in that audience yet/)).toBeNull());
 });
 
 test('attaches an uploaded file', async () => {

@@ -100,7 +100,10 @@ function NoticeForm({ options }: { options: Schema<'NoticeComposeOptions'> }): R
             <AudienceField
               options={options}
               value={field.value}
-              onChange={field.onChange}
+              onChange={audience => {
+                countRecipients.reset();
+                field.onChange(audience);
+              }}
               isInvalid={fieldState.invalid}
             />
           )}

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsScreenVisible } from '../../components/auth/useIsScreenVisible';
 import {
   Avatar,
   Badge,
@@ -64,7 +65,8 @@ export function NoticeDetailScreen({ route }: StaticScreenProps<{ noticeId: stri
   const withdrawNotice = useWithdrawNotice(noticeId);
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = (): void => setIsConfirming(false);
-  useNoticeReadReceipt(query.data);
+  const isVisible = useIsScreenVisible();
+  useNoticeReadReceipt(isVisible ? query.data : undefined);
 
   return (
     <ScreenLayout title={t('notices.notice')}>

@@ -32,13 +32,18 @@ function updateHistory(
   return result;
 }
 
+/** The notifications of one chat share an id, so that the newest replaces the others in the notification tray. */
+function getDisplayId({ id, kind, subjectId }: Notification): string {
+  return kind === 'messageReceived' ? `chat:${subjectId}` : id;
+}
+
 /** Returns false when the phone failed to display it, so that the next catch-up tries again. */
 async function displayNotification({ device, store }: Runtime, notification: Notification): Promise<boolean> {
   const { session, preferences } = store.getState();
   const isMuted = !notification.urgent && preferences.mutedCategories.includes(notification.category);
   if (isMuted || !session.account) return true;
   const { status } = await device.notifications.display({
-    id: notification.id,
+    id: getDisplayId(notification),
     channelId: notification.category,
     ...getNotificationText(notification),
     data: { notification: JSON.stringify(notification) },

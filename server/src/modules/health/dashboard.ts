@@ -4,7 +4,7 @@ import { runInTransaction, type UserContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { getLocalDate } from '../../utils/school-time.ts';
-import { getOwnClass, listOwnClasses } from '../classes/visibility.ts';
+import { getOwnClass, listOwnClasses } from '../classes/list-classes.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { countStudents, countStudentsByClass, listRoster, sumStatusCounts } from './roster.ts';
 import { REMINDER_INTERVAL_MINUTES } from './rules.ts';

@@ -4,7 +4,7 @@ import type { Language } from '../../http/schemas.ts';
 import { getLocalDate, getLocalTime } from '../../utils/school-time.ts';
 import { buildSpreadsheet, type Worksheet } from '../../utils/spreadsheet.ts';
 import { recordAudit } from '../audit/service.ts';
-import { getOwnClass } from '../classes/visibility.ts';
+import { getOwnClass } from '../classes/list-classes.ts';
 import { listRoster, type RosterEntry } from './roster.ts';
 import type { ExportQuery, StudentHealthStatus } from './schemas.ts';
 import type { Symptom } from './tables.ts';

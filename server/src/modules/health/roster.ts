@@ -2,7 +2,7 @@ import { and, count, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { addCalendarDays, getLocalDate, getLocalInstant } from '../../utils/school-time.ts';
 import { classes, classMembers } from '../classes/tables.ts';
-import { buildOwnClassCondition } from '../classes/visibility.ts';
+import { buildOwnClassCondition } from '../classes/list-classes.ts';
 import { buildOnLeaveCondition } from '../oa/queries.ts';
 import { users } from '../users/tables.ts';
 import { checkInColumns } from './queries.ts';

@@ -55,6 +55,15 @@ test('stores a retried message once', async () => {
   expect((await listMessages(teacher, student)).body.items).toMatchObject([{ clientId: 'client-1' }]);
 });
 
+test('stores a message once when it is retried after its idempotency key was purged', async () => {
+  const { school, student, teacher } = await createFixture();
+  const original = await sendMessage(student, teacher, 'Hello', 'client-1');
+  school.setTime('2027-03-20T09:00+08:00');
+  await school.runJobs();
+  const retry = await sendMessage(student, teacher, 'Hello', 'client-1');
+  expect(retry.body).toEqual(original.body);
+});
+
 test('notifies the recipient without the text', async () => {
   const { school, student, teacher } = await createFixture();
   await sendMessage(student, teacher, 'I have a fever');

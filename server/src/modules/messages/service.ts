@@ -23,8 +23,20 @@ async function upsertThread(context: UserContext, peerId: string): Promise<strin
   return getOnlyRow(rows).id;
 }
 
+async function findSentMessage(context: UserContext, clientId: string): Promise<Message | undefined> {
+  const [message] = await context.db
+    .select(messageColumns)
+    .from(messages)
+    .where(and(eq(messages.senderId, context.actor.id), eq(messages.clientId, clientId)));
+  return message;
+}
+
 export function sendMessage(outerContext: UserContext, request: SendMessageRequest): Promise<Message> {
   return executeIdempotently(outerContext, request, messageSchema, async context => {
+    // The app keeps a failed message for longer than the server keeps an idempotency key.
+    const sentMessage = await findSentMessage(context, request.idempotencyKey);
+    if (sentMessage) return sentMessage;
+
     const { actor } = context;
     const recipient = await getUserSummary(context, request.recipientId);
     if (!(await isContact(context, recipient.id))) {

@@ -41,6 +41,7 @@ export const messages = pgTable(
   },
   table => [
     index().on(table.threadId, table.sequence),
+    unique('messages_client_id_unique').on(table.senderId, table.clientId),
     index('messages_unread_index').on(table.recipientId, table.senderId).where(isNull(table.readAt)),
   ],
 );

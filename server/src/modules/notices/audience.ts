@@ -3,7 +3,7 @@ import type { UserContext } from '../../context.ts';
 import { matchAnyId } from '../../db/columns.ts';
 import { ApiError } from '../../http/errors.ts';
 import { classes, classMembers } from '../classes/tables.ts';
-import { listOwnClasses } from '../classes/visibility.ts';
+import { listOwnClasses } from '../classes/list-classes.ts';
 import { MAX_FILE_BYTES } from '../files/schemas.ts';
 import { users } from '../users/tables.ts';
 import {

@@ -91,3 +91,10 @@ test('notifications are purged after 90 days', async () => {
   await school.runJobs();
   expect(await listInbox(student)).toMatchObject([{ createdAt: '2027-03-03T01:00:00.000Z' }]);
 });
+
+test('rejects a notification without a param that its kind requires', async () => {
+  const { school, student } = await createFixture();
+  await expect(notifyUsers(school.getContext(), [student.id], { kind: 'messageReceived' })).rejects.toThrow(
+    'requires params.senderName',
+  );
+});

@@ -20,7 +20,7 @@ export async function listInboxItems(
     .where(and(eq(notificationRecipients.userId, context.actor.id), condition))
     .orderBy(desc(notificationRecipients.createdAt), desc(notificationRecipients.notificationId))
     .limit(limit);
-  return rows.map(row => ({ ...row, category: NOTIFICATION_KINDS[row.kind] }));
+  return rows.map(row => ({ ...row, category: NOTIFICATION_KINDS[row.kind].category }));
 }
 
 export function countUnreadNotifications(context: UserContext): Promise<number> {

@@ -7,7 +7,9 @@ import { defineKeyEnum, idSchema, timestampSchema } from '../../http/schemas.ts'
 export const notificationSchema = z
   .object({
     id: idSchema,
-    kind: defineKeyEnum(NOTIFICATION_KINDS).openapi('NotificationKind'),
+    kind: defineKeyEnum(NOTIFICATION_KINDS).openapi('NotificationKind', {
+      'x-definitions': NOTIFICATION_KINDS,
+    }),
     category: z.enum(NOTIFICATION_CATEGORIES).openapi('NotificationCategory'),
     subjectId: idSchema.nullable(),
     params: z.record(z.string(), z.union([z.string(), z.number()])),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
 import { NOTIFICATION_KINDS, type NotificationKind } from '../../contract/index.ts';
-import type { NotificationCategory } from '../../contract/types.ts';
+import type { NotificationDefinition } from '../../contract/types.ts';
 import { channels } from '../../realtime/events.ts';
 import type { Notification } from './schemas.ts';
 import { notificationRecipients, notifications } from './tables.ts';
@@ -23,11 +23,14 @@ export async function notifyUsers(
   userIds: string[],
   input: NotificationInput,
 ): Promise<void> {
+  const { category, requiredParams = [] }: NotificationDefinition = NOTIFICATION_KINDS[input.kind];
+  const { kind, subjectId = null, params = {}, urgent = category === 'safety' } = input;
+  const missingParam = requiredParams.find(name => params[name] === undefined);
+  if (missingParam) throw new Error(`Notification kind ${kind} requires params.${missingParam}`);
+
   const recipientIds = [...new Set(userIds)];
   if (recipientIds.length === 0) return;
 
-  const category: NotificationCategory = NOTIFICATION_KINDS[input.kind];
-  const { kind, subjectId = null, params = {}, urgent = category === 'safety' } = input;
   const notification = { id: randomUUID(), kind, subjectId, params, urgent, createdAt: context.now };
 
   await context.db.insert(notifications).values({ ...notification, schoolId: context.school.id });
