@@ -18,7 +18,7 @@ test('after 23:30, a resident with approved leave is on leave and not absent', a
   });
   await (
     await signInToApi(campus.teacher)
-  ).post(`/oa/requests/${request.id}/decision`, { decision: 'approved' });
+  ).post('/approvals/decision', { kind: 'oa', id: request.id, decision: 'approved' });
 
   await setClock('2027-03-01T23:31+08:00');
   const page = await openApp(campus.dormManager, '/dorm-roster');

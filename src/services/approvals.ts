@@ -6,6 +6,7 @@ import { useApiMutation, type ApiMutation } from './query/useApiMutation';
 import { usePagedQuery, type PagedQuery } from './query/usePagedQuery';
 import { useApi } from './runtime';
 
+export const MAX_COMMENT_LENGTH = 500;
 const DECISION_TOPICS: Topic[] = ['approvals', 'bookings', 'oa'];
 
 export interface ApprovalBatchResult {

@@ -10,10 +10,8 @@ import { getData } from './api/errors';
 import { PERSISTED } from './query/queryClient';
 import { useApiMutation, type ApiMutation } from './query/useApiMutation';
 import { usePagedQuery, type PagedQuery } from './query/usePagedQuery';
+import { useRefetchAt } from './query/useRefetchAt';
 import { useApi } from './runtime';
-
-/** Check-in and marking open at a time of day, and no event announces that. */
-const REFETCH_INTERVAL_MS = 30_000;
 
 export interface RosterScope {
   /** Tonight when omitted. */
@@ -35,12 +33,14 @@ export interface RosterData {
 
 export function useResidence(): UseQueryResult<Schema<'DormResidence'>> {
   const api = useApi();
-  return useQuery({
+  const query = useQuery({
     ...PERSISTED,
-    refetchInterval: REFETCH_INTERVAL_MS,
     queryKey: ['dorm', 'residence'],
     queryFn: () => getData(api.GET('/dorm/residence')),
   });
+  const tonight = query.data?.tonight;
+  useRefetchAt(query, tonight ? [tonight.opensAt, tonight.closesAt] : []);
+  return query;
 }
 
 export function useOwnDormChecks(): PagedQuery<Schema<'DormOwnCheck'>> {
@@ -78,7 +78,7 @@ export function useRoster(
 ): UseInfiniteQueryResult<RosterData> {
   const api = useApi();
   const scopeKey = JSON.stringify(scope);
-  return useInfiniteQuery({
+  const rosterQuery = useInfiniteQuery({
     queryKey: ['dorm', 'roster', scopeKey, filter, search],
     queryFn: ({ pageParam }) => {
       const query = { ...scope, filter, search, cursor: pageParam || undefined };
@@ -89,8 +89,10 @@ export function useRoster(
     select: flattenRoster,
     // The totals stay while a search or filter loads, but another building's or night's never do.
     placeholderData: (data, previousQuery) => (previousQuery?.queryKey[2] === scopeKey ? data : undefined),
-    refetchInterval: REFETCH_INTERVAL_MS,
   });
+  const night = rosterQuery.data?.night;
+  useRefetchAt(rosterQuery, night ? [night.markingOpensAt, night.opensAt, night.closesAt] : []);
+  return rosterQuery;
 }
 
 export function useMarkResidents(): ApiMutation<RequestBody<'markDormResidents'>, void> {

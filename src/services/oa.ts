@@ -81,14 +81,6 @@ export function useCreateOaRequest(): ApiMutation<NewRequest, OaRequest> {
   });
 }
 
-export function useDecideOaRequest(id: string): ApiMutation<RequestBody<'decideOaRequest'>, OaRequest> {
-  const api = useApi();
-  return useApiMutation({
-    mutationFn: body => getData(api.POST('/oa/requests/{id}/decision', { params: { path: { id } }, body })),
-    invalidates: ['oa', 'approvals'],
-  });
-}
-
 export function useOwnerAction(id: string, action: OwnerAction): ApiMutation<void, OaRequest> {
   const api = useApi();
   return useApiMutation({

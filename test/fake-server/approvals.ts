@@ -1,7 +1,7 @@
 import type { Schema } from '../../src/types/api';
 import { Refusal } from './core';
 
-/** Serves lab bookings. A test that needs an OA request in the list overrides the routes. */
+/** Lists only lab bookings. A test that needs an OA request in the list overrides the routes. */
 export function registerApprovalsRoutes(server) {
   const listPendingBookings = () => server.bookings.filter(booking => booking.status === 'pending');
   const toApproval = (user, booking): Schema<'Approval'> => ({
@@ -53,7 +53,9 @@ export function registerApprovalsRoutes(server) {
       })),
     nextCursor: null,
   }));
-  server.route('POST', '/approvals/decision', ({ user, body }) => decideBooking(user, body));
+  server.route('POST', '/approvals/decision', ({ user, body }) =>
+    body.kind === 'lab' ? decideBooking(user, body) : server.decideOaRequest(user, body.id, body),
+  );
   server.route('POST', '/approvals/batch', ({ user, body: { items } }) => {
     const isPending = ({ id }) => server.getBooking(id).status === 'pending';
     const failures = items

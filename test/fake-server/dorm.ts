@@ -8,6 +8,11 @@ const NIGHT = {
   opensAt: '2027-03-01T12:00:00.000Z',
   closesAt: '2027-03-01T15:30:00.000Z',
 };
+const LAST_NIGHT = {
+  date: '2027-02-28',
+  opensAt: '2027-02-28T12:00:00.000Z',
+  closesAt: '2027-02-28T15:30:00.000Z',
+};
 const MARKING_OPENS_AT = '2027-03-01T09:00:00.000Z';
 const NO_CHECK = { at: null, isLate: false, markedBy: null, previousStatus: null, note: null };
 
@@ -125,15 +130,18 @@ export function registerDormRoutes(server) {
     const remindAt = user.role === 'dormManager' ? NIGHT.closesAt : '2027-03-01T15:00:00.000Z';
     return { items: isReminded ? [{ date: NIGHT.date, closesAt: NIGHT.closesAt, remindAt }] : [] };
   });
-  server.route('GET', '/dorm/buildings', (): Schema<'DormBuildingList'> => {
+  server.listDormBuildings = (): Schema<'DormBuildingList'> => {
     const occupancy = {
       roomCount: dorm.rooms.length,
       bedCount: dorm.rooms.reduce((sum, room) => sum + room.bedCount, 0),
       residentCount: dorm.rooms.flatMap(room => room.residents).length,
     };
-    const items = dorm.building ? [{ ...dorm.building, ...occupancy, totals: countTotals() }] : [];
-    return { ...NIGHT, items, earliestStartDate: NIGHT.date, maxBedsPerRoom: 20 };
-  });
+    const items = dorm.building
+      ? [{ ...dorm.building, ...occupancy, totals: countTotals(), lastNightTotals: null }]
+      : [];
+    return { ...NIGHT, lastNight: LAST_NIGHT, items, earliestStartDate: NIGHT.date, maxBedsPerRoom: 20 };
+  };
+  server.route('GET', '/dorm/buildings', server.listDormBuildings);
   server.route(
     'GET',
     '/dorm/roster',

@@ -56,7 +56,7 @@ export function registerOaRoutes(server) {
   server.decideOaRequest = (approver, id, { decision, comment = null }) => {
     if (findRequest(id).status !== 'pending') throw new Refusal(409, 'ALREADY_DECIDED');
     const step = { ...PENDING_STEP, decision, comment, approver, decidedAt: server.now.toISOString() };
-    return Object.assign(findRequest(id), { status: decision, steps: [step] });
+    Object.assign(findRequest(id), { status: decision, steps: [step] });
   };
 
   server.listApprovedLeaves = () =>
@@ -109,9 +109,6 @@ export function registerOaRoutes(server) {
     server.toOaRequest(user, findRequest(params.id)),
   );
   server.route('GET', '/oa/requests/:id/photo', () => 'image');
-  server.route('POST', '/oa/requests/:id/decision', ({ user, params, body }) =>
-    server.toOaRequest(user, server.decideOaRequest(user, params.id, body)),
-  );
   registerOwnerAction('withdraw', (_request, now) => ({ status: 'withdrawn', closedAt: now }));
   registerOwnerAction('cancel', (_request, now) => ({ status: 'cancelled', closedAt: now }));
   registerOwnerAction('end', (request, now) => ({ endsAt: now, originalEndsAt: request.endsAt }));

@@ -23,7 +23,11 @@ export function sendRequest(user, overrides = {}) {
 }
 
 export function decideRequest(user, request, overrides = {}) {
-  return user.post(`/oa/requests/${request.id}/decision`, { decision: 'approved', ...overrides });
+  return user.post('/approvals/decision', { kind: 'oa', id: request.id, decision: 'approved', ...overrides });
+}
+
+export async function fetchRequest(user, request) {
+  return (await user.get(`/oa/requests/${request.id}`)).body;
 }
 
 /** Two classmates who share room 304 of a building in which night check-in starts on Monday. */
@@ -76,7 +80,8 @@ export async function createDormFixture(schoolOptions = {}, buildingOverrides = 
 
     async createApprovedLeave(overrides = {}) {
       const { body: request } = await sendRequest(student, overrides);
-      return (await decideRequest(teacher, request)).body;
+      await decideRequest(teacher, request);
+      return fetchRequest(student, request);
     },
 
     async closeNight(date = MONDAY) {

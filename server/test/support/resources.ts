@@ -29,7 +29,7 @@ function defineBuilders(school, { student, teacher, admin, terminal }, getValue)
   const getId = async row => (await row).id;
   const createApprovedLeave = async period => {
     const id = await createId(student, '/oa/requests', { ...LEAVE, ...period, reason: 'Family' });
-    await getBody(teacher.post(`/oa/requests/${id}/decision`, { decision: 'approved' }));
+    await getBody(teacher.post('/approvals/decision', { kind: 'oa', id, decision: 'approved' }));
     return id;
   };
 

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getApprovalReference, useDecideApproval } from '../../services/approvals';
+import { getApprovalReference, MAX_COMMENT_LENGTH, useDecideApproval } from '../../services/approvals';
 import type { Schema } from '../../types/api';
 import { ConfirmSheet, FormTextField, showToast } from '../common';
 import { useApprovalDescription } from './useApprovalDescription';
-
-const MAX_COMMENT_LENGTH = 500;
 
 interface RejectSheetProps {
   approval: Schema<'Approval'>;

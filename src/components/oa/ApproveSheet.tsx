@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDecideOaRequest } from '../../services/oa';
+import { getApprovalReference, MAX_COMMENT_LENGTH, useDecideApproval } from '../../services/approvals';
 import type { Schema } from '../../types/api';
 import { ConfirmSheet, TextField } from '../common';
-
-const MAX_COMMENT_LENGTH = 500;
 
 interface ApproveSheetProps {
   request: Schema<'OaRequest'>;
@@ -13,16 +11,21 @@ interface ApproveSheetProps {
 
 export function ApproveSheet({ request, onClose }: ApproveSheetProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useDecideOaRequest(request.id);
+  const mutation = useDecideApproval();
   const [comment, setComment] = useState('');
-  // The step on screen when the sheet opened. A live update must not move the decision to the next one.
-  const [stepIndex] = useState(request.currentStepIndex ?? undefined);
+  const approveRequest = (): void => {
+    const reference = getApprovalReference({ kind: 'oa', id: request.id, request });
+    mutation.submit(
+      { ...reference, decision: 'approved', comment: comment.trim() || undefined },
+      { onSuccess: onClose },
+    );
+  };
   return (
     <ConfirmSheet
       title={t('oa.approveTitle', { name: request.requester.name })}
       confirmLabel={t('approvals.approve')}
       mutation={mutation}
-      onConfirm={() => mutation.submit({ decision: 'approved', comment, stepIndex }, { onSuccess: onClose })}
+      onConfirm={approveRequest}
       onClose={onClose}
     >
       <TextField

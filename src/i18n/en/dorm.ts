@@ -51,6 +51,7 @@ export const dorm = {
   closedAt: 'Closed at {{time}}',
   noCheckIn: 'No check-in this night',
   bedsInUse: '{{used}} of {{total}} beds in use',
+  onLeaveCount: '{{total}} on leave',
   leaveUntil: 'until {{date}}',
   leavePending: 'leave pending',
   leavePendingMessage: 'Leave for this night is waiting for approval.',

@@ -53,6 +53,7 @@ export const dorm: typeof english = {
   closedAt: '已于 {{time}} 截止',
   noCheckIn: '当晚无需签到',
   bedsInUse: '床位已住 {{used}}/{{total}}',
+  onLeaveCount: '{{total}} 人请假',
   leaveUntil: '至 {{date}}',
   leavePending: '请假待审批',
   leavePendingMessage: '当晚的请假正在等待审批。',

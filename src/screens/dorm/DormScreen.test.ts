@@ -84,3 +84,11 @@ test("schedules a manager's reminder for closing time", async () => {
   await waitFor(() => expect(notifications.scheduled).toHaveLength(1));
   expect((notifications.scheduled[0].at - Date.now()) / 60_000).toBeCloseTo(60, 0);
 });
+
+test('offers the scan when 20:00 passes with the screen open', async () => {
+  const { server, student } = createFixture('19:59:59');
+  await renderApp(server, student, 'dorm');
+  await screen.findByText('Not checked in yet');
+  server.setTime('2027-03-01T20:00:01+08:00');
+  expect(await screen.findByRole('button', { name: 'Scan to check in' })).toBeOnTheScreen();
+});

@@ -60,11 +60,17 @@ function RequestDetails({ request }: { request: Schema<'OaRequest'> }): ReactEle
   );
 }
 
-export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: string }>): ReactElement {
+/** `request` is a snapshot, so that a live update cannot move the decision to the next step. */
+interface OpenDecision {
+  decision: 'approved' | 'rejected';
+  request: Schema<'OaRequest'>;
+}
+
+function RequestView({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useOaRequest(route.params.requestId);
+  const query = useOaRequest(requestId);
   const request = getVisibleData(query);
-  const [decision, setDecision] = useState<'approved' | 'rejected' | null>(null);
+  const [openDecision, setOpenDecision] = useState<OpenDecision | null>(null);
   const [openAction, setOpenAction] = useState<OwnerAction | null>(null);
   const ownerAction = request && getOwnerAction(request);
 
@@ -74,9 +80,14 @@ export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: 
         fill
         variant="secondary"
         label={t('approvals.reject')}
-        onPress={() => setDecision('rejected')}
+        onPress={() => setOpenDecision({ decision: 'rejected', request })}
       />
-      <Button fill icon="checkmark" label={t('approvals.approve')} onPress={() => setDecision('approved')} />
+      <Button
+        fill
+        icon="checkmark"
+        label={t('approvals.approve')}
+        onPress={() => setOpenDecision({ decision: 'approved', request })}
+      />
     </Row>
   );
   const ownerButton = ownerAction && (
@@ -93,15 +104,23 @@ export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: 
       footer={decisionButtons || ownerButton}
     >
       <QueryContent query={query}>{data => <RequestDetails request={data} />}</QueryContent>
-      {request && decision === 'approved' && (
-        <ApproveSheet request={request} onClose={() => setDecision(null)} />
+      {openDecision?.decision === 'approved' && (
+        <ApproveSheet request={openDecision.request} onClose={() => setOpenDecision(null)} />
       )}
-      {request && decision === 'rejected' && (
-        <RejectSheet approval={{ kind: 'oa', id: request.id, request }} onClose={() => setDecision(null)} />
+      {openDecision?.decision === 'rejected' && (
+        <RejectSheet
+          approval={{ kind: 'oa', id: requestId, request: openDecision.request }}
+          onClose={() => setOpenDecision(null)}
+        />
       )}
-      {request && openAction && (
-        <OwnerActionSheet requestId={request.id} action={openAction} onClose={() => setOpenAction(null)} />
+      {openAction && (
+        <OwnerActionSheet requestId={requestId} action={openAction} onClose={() => setOpenAction(null)} />
       )}
     </ScreenLayout>
   );
+}
+
+export function OaRequestDetailScreen({ route }: StaticScreenProps<{ requestId: string }>): ReactElement {
+  // The key discards an open sheet when a notification opens another request on this screen.
+  return <RequestView key={route.params.requestId} requestId={route.params.requestId} />;
 }

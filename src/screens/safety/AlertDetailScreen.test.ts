@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServer } from '../../../test/fake-server';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 
@@ -84,4 +84,25 @@ test('the list shows a new alert without a refresh', async () => {
   server.publishChange(teacher.id, 'alerts');
 
   expect(await screen.findByText('Lin Yue reported a fever')).toBeOnTheScreen();
+});
+
+test('discards a resolution note when a notification opens another alert', async () => {
+  const server = createFakeServer();
+  const fever = server.createAlert(FEVER);
+  const helpRequest = server.createAlert({ kind: 'helpRequest', note: 'Behind the gym', source: 'button' });
+  const device = await renderApp(server, server.createUser('teacher'), `alert-detail?alertId=${fever.id}`);
+  await pressControl('Resolve');
+  await fillField('What was done?', 'Sent to the clinic');
+
+  await server.notifyUser(server.users[0].id, {
+    kind: 'alertOpened',
+    category: 'safety',
+    subjectId: helpRequest.id,
+  });
+  await waitFor(() => expect(device.notifications.displayed).toHaveLength(1));
+  device.notifications.press(device.notifications.displayed[0].data);
+  await screen.findByText('“Behind the gym”');
+  await pressControl('Resolve');
+
+  expect(await screen.findByDisplayValue('')).toBeOnTheScreen();
 });

@@ -53,9 +53,8 @@ function AlertHeader({ alert }: { alert: Alert }): ReactElement {
   );
 }
 
-export function AlertDetailScreen({ route }: StaticScreenProps<{ alertId: string }>): ReactElement {
+function AlertView({ alertId }: { alertId: string }): ReactElement {
   const { t } = useTranslation();
-  const { alertId } = route.params;
   const query = useAlert(alertId);
   const acknowledgeAlert = useAcknowledgeAlert(alertId);
   const resolveAlert = useResolveAlert(alertId);
@@ -113,4 +112,9 @@ export function AlertDetailScreen({ route }: StaticScreenProps<{ alertId: string
       )}
     </ScreenLayout>
   );
+}
+
+export function AlertDetailScreen({ route }: StaticScreenProps<{ alertId: string }>): ReactElement {
+  // The key discards a resolution note when a notification opens another alert on this screen.
+  return <AlertView key={route.params.alertId} alertId={route.params.alertId} />;
 }

@@ -4,6 +4,7 @@ import { channels, publishChange } from '../../realtime/events.ts';
 import { recordAudit } from '../audit/service.ts';
 import { canJoinClass, replaceClassesOfUser } from '../classes/members.ts';
 import { releaseDormRolesOfUser } from '../dorm/release-user.ts';
+import { publishApproverChange } from '../users/events.ts';
 import { insertUserRow, updateUserRow } from '../users/service.ts';
 import type { Role, User } from '../users/tables.ts';
 import { assertNotLastAdmin, changeUser } from './user-changes.ts';
@@ -26,6 +27,7 @@ export function createUser(outerContext: UserContext, input: UserCreation): Prom
     await replaceClassesOfUser(context, user.id, classIds);
     await recordAudit(context, 'userCreated', user, { role: user.role });
     publishChange(context, 'admin', { roles: ['admin'] });
+    publishApproverChange(context);
     return getAdminUserDetail(context, user.id);
   });
 }

@@ -3,6 +3,7 @@ import { runInTransaction, type SchoolContext, type UserContext } from '../../co
 import { ApiError, requireRow } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { lockSchool } from '../schools/service.ts';
+import { publishApproverChange } from '../users/events.ts';
 import { users, type User } from '../users/tables.ts';
 import { getAdminUserDetail, isLastAdmin } from './user-queries.ts';
 import type { AdminUserDetail } from './user-schemas.ts';
@@ -35,6 +36,7 @@ export function changeUser(
     await operation(context, await getUserRow(context, userId));
     publishChange(context, 'admin', { roles: ['admin'] });
     publishChange(context, 'account', { userIds: [userId] });
+    publishApproverChange(context);
     return getAdminUserDetail(context, userId);
   });
 }

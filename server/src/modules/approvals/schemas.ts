@@ -3,10 +3,10 @@ import { errorBodySchema } from '../../http/errors.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineTextSchema, idSchema, timestampSchema } from '../../http/schemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
-import { MAX_COMMENT_LENGTH } from '../oa/rules.ts';
-import { oaDecisionSchema, oaRequestSchema } from '../oa/schemas.ts';
+import { oaRequestSchema } from '../oa/schemas.ts';
 
 export const MAX_BATCH_SIZE = 50;
+const MAX_COMMENT_LENGTH = 500;
 
 const approvalKindSchema = z.enum(['lab', 'oa']).openapi('ApprovalKind');
 export type ApprovalKind = z.output<typeof approvalKindSchema>;
@@ -46,8 +46,17 @@ export const approvalOverviewSchema = z
   .object({ ...approvalSummarySchema.shape, maxBatchSize: z.number().int() })
   .openapi('ApprovalOverview');
 
+const stepIndexSchema = z
+  .number()
+  .int()
+  .min(0)
+  .max(9)
+  .describe(
+    "The OA request's currentStepIndex that the caller saw. It keeps a retry from deciding the next step.",
+  );
+
 const approvalReferenceSchema = z
-  .object({ kind: approvalKindSchema, id: idSchema, stepIndex: oaDecisionSchema.shape.stepIndex })
+  .object({ kind: approvalKindSchema, id: idSchema, stepIndex: stepIndexSchema.optional() })
   .openapi('ApprovalReference');
 
 const commentSchema = defineTextSchema(MAX_COMMENT_LENGTH);

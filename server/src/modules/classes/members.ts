@@ -4,6 +4,7 @@ import { matchAnyId } from '../../db/columns.ts';
 import { ApiError, createFieldError } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { recordAudit } from '../audit/service.ts';
+import { publishApproverChange } from '../users/events.ts';
 import { getUserSummary } from '../users/queries.ts';
 import type { Role } from '../users/tables.ts';
 import { lockClass } from './service.ts';
@@ -44,6 +45,7 @@ export async function replaceClassesOfUser(
 function publishMembershipChange(context: SchoolContext, userId: string): void {
   publishChange(context, 'admin', { roles: ['admin'] });
   publishChange(context, 'account', { userIds: [userId] });
+  publishApproverChange(context);
 }
 
 export function addClassMember(outerContext: UserContext, classId: string, userId: string): Promise<void> {

@@ -180,3 +180,12 @@ test('closes a building of 2,000 residents', async () => {
   const condition = and(eq(dormChecks.buildingId, building.id), eq(dormChecks.status, 'absent'));
   expect(await db.$count(dormChecks, condition)).toBe(2000);
 });
+
+test('stops showing leave as pending on the alert once it is rejected', async () => {
+  const { student, teacher, closeNight, listAbsenceAlerts } = await createDormFixture();
+  const { body: request } = await sendRequest(student);
+  await closeNight();
+  await decideRequest(teacher, request, { decision: 'rejected', comment: 'Exam day' });
+  const [alert] = await listAbsenceAlerts();
+  expect(alert.students).toContainEqual(expect.objectContaining({ id: student.id, hasPendingLeave: false }));
+});

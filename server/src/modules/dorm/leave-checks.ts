@@ -1,4 +1,4 @@
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
 import { refreshAbsenceAlert } from './absence-alert.ts';
 import { publishResidentChange } from './events.ts';
@@ -11,13 +11,27 @@ interface Period {
   endsAt: Date;
 }
 
+function matchChecks(
+  { school }: SchoolContext,
+  userId: string,
+  period: Period,
+  status: 'absent' | 'leave',
+): SQL | undefined {
+  return and(
+    eq(dormChecks.userId, userId),
+    eq(dormChecks.status, status),
+    gte(dormChecks.date, getFirstNightDateFrom(period.startsAt, school.timezone)),
+    lt(dormChecks.date, getFirstNightDateFrom(period.endsAt, school.timezone)),
+  );
+}
+
 async function replaceStatus(
   context: SchoolContext,
   userId: string,
   period: Period,
   change: { previousStatus: 'absent' | 'leave'; status: 'absent' | 'leave' },
 ): Promise<void> {
-  const { db, school } = context;
+  const { db } = context;
   const bed = await findBed(context, userId);
   // Waits for a night that is being closed, so that the update sees its rows.
   if (bed) await db.select().from(dormBuildings).where(eq(dormBuildings.id, bed.buildingId)).for('share');
@@ -25,14 +39,7 @@ async function replaceStatus(
   const checks = await db
     .update(dormChecks)
     .set(change)
-    .where(
-      and(
-        eq(dormChecks.userId, userId),
-        eq(dormChecks.status, change.previousStatus),
-        gte(dormChecks.date, getFirstNightDateFrom(period.startsAt, school.timezone)),
-        lt(dormChecks.date, getFirstNightDateFrom(period.endsAt, school.timezone)),
-      ),
-    )
+    .where(matchChecks(context, userId, period, change.previousStatus))
     .returning();
   for (const check of checks) await refreshAbsenceAlert(context, check.buildingId, check.date);
   await publishResidentChange(context, userId);
@@ -46,4 +53,18 @@ export function applyLeaveToChecks(context: SchoolContext, userId: string, perio
 /** Reverts that correction on the nights of `period`, which leave no longer covers. Call it in a transaction. */
 export function revokeLeaveFromChecks(context: SchoolContext, userId: string, period: Period): Promise<void> {
   return replaceStatus(context, userId, period, { previousStatus: 'leave', status: 'absent' });
+}
+
+/** Updates `hasPendingLeave` on the alerts that list the user as absent during `period`. Call it in a transaction. */
+export async function refreshPendingLeaveOnAlerts(
+  context: SchoolContext,
+  userId: string,
+  period: Period,
+): Promise<void> {
+  const checks = await context.db
+    .select()
+    .from(dormChecks)
+    .where(matchChecks(context, userId, period, 'absent'))
+    .orderBy(dormChecks.date);
+  for (const check of checks) await refreshAbsenceAlert(context, check.buildingId, check.date);
 }

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { ApiError, createFieldError } from '../../http/errors.ts';
 import { recordAudit } from '../audit/service.ts';
+import { publishApproverChange } from '../users/events.ts';
 import { getUserSummary } from '../users/queries.ts';
 import { publishRosterChange } from './events.ts';
 import { lockRoom } from './manage-rooms.ts';
@@ -37,6 +38,7 @@ export function assignBed(outerContext: UserContext, params: BedParams, studentI
       bed,
     });
     publishRosterChange(context, [studentId]);
+    publishApproverChange(context);
   });
 }
 
@@ -53,5 +55,6 @@ export function vacateBed(outerContext: UserContext, params: BedParams): Promise
       bed: params.bed,
     });
     publishRosterChange(context, [student.id]);
+    publishApproverChange(context);
   });
 }

@@ -6,6 +6,7 @@ import { matchAnyId } from '../../db/columns.ts';
 import { ApiError, createFieldError } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { recordAudit } from '../audit/service.ts';
+import { publishApproverChange } from '../users/events.ts';
 import { ALL_ROLES, users } from '../users/tables.ts';
 import { publishRosterChange } from './events.ts';
 import { requireBuilding } from './queries.ts';
@@ -85,7 +86,7 @@ export function updateBuilding(outerContext: UserContext, id: string, input: Bui
     const managers = await replaceManagers(context, id, managerIds);
     await recordAudit(context, 'dormBuildingUpdated', { id, name }, { checkInStartDate, managers });
     publishChange(context, 'dorm', { roles: ALL_ROLES });
-    publishChange(context, 'approvals', { roles: ['dormManager', 'admin'] });
+    publishApproverChange(context);
   });
 }
 

@@ -111,6 +111,16 @@ test("lists a manager's buildings with occupancy and totals", async () => {
   ]);
 });
 
+test.each([
+  ['19:59', expect.objectContaining({ absent: 2 })],
+  ['20:00', null],
+])("lists last night's totals only until check-in opens: %s", async (time, expectedTotals) => {
+  const { manager, closeNight, setTime } = await createDormFixture();
+  await closeNight();
+  setTime(TUESDAY, time);
+  expect((await manager.get('/dorm/buildings')).body.items[0].lastNightTotals).toEqual(expectedTotals);
+});
+
 test("exports the roster with times in the school's timezone", async () => {
   const { student, manager, setTime, checkIn } = await createDormFixture();
   setTime(MONDAY, '21:48');

@@ -143,12 +143,16 @@ const buildingSchema = z
     bedCount: countSchema,
     residentCount: countSchema,
     totals: totalsSchema.describe('Of tonight.'),
+    lastNightTotals: defineNullable(totalsSchema).describe(
+      "Null once tonight's check-in has opened, and when last night had no check-in.",
+    ),
   })
   .openapi('DormBuilding');
 
 export const buildingListSchema = z
   .object({
     ...nightShape,
+    lastNight: z.object(nightShape),
     earliestStartDate: dateSchema.describe('The earliest checkInStartDate that can be set.'),
     maxBedsPerRoom: countSchema,
     items: z.array(buildingSchema),

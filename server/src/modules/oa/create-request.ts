@@ -81,7 +81,7 @@ export function createOaRequest(outerContext: UserContext, input: CreateOaReques
       });
     }
     await advanceRequest(context, request);
-    publishRequestChange(context, request);
+    await publishRequestChange(context, request);
     return getOaRequest(context, requestId);
   });
 }

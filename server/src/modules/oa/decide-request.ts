@@ -1,10 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
-import { ApiError, createFieldError } from '../../http/errors.ts';
+import { ApiError } from '../../http/errors.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { buildDecidableCondition } from './queries.ts';
-import { getOaRequest, lockOaRequest } from './requests.ts';
-import type { OaDecision, OaRequest } from './schemas.ts';
+import { lockOaRequest } from './requests.ts';
 import { oaRequests, oaSteps, type OaRequestRow } from './tables.ts';
 import {
   advanceRequest,
@@ -13,6 +12,13 @@ import {
   publishRequestChange,
   recordDecision,
 } from './workflow.ts';
+
+interface OaDecision {
+  decision: 'approved' | 'rejected';
+  comment?: string;
+  /** The step that the caller saw. A decision on another step is refused. */
+  stepIndex?: number;
+}
 
 const NOTIFICATION_KIND_BY_STATUS = {
   pending: 'oaStepApproved',
@@ -40,18 +46,17 @@ async function requireDecidableStep(
   throw new ApiError('FORBIDDEN', `Caller cannot decide step ${step.stepIndex}`);
 }
 
-/** Decides the current step. A rejection needs a comment and ends the request. */
+/** Decides the current step. A rejection ends the request. */
 export function decideOaRequest(
   outerContext: UserContext,
   requestId: string,
   { decision, comment, stepIndex }: OaDecision,
-): Promise<OaRequest> {
+): Promise<void> {
   return runInTransaction(outerContext, async context => {
-    if (decision === 'rejected' && !comment) throw createFieldError('comment', 'Required for a rejection');
     const request = await lockOaRequest(context, requestId);
     const step = await requireDecidableStep(context, request, stepIndex);
 
-    await recordDecision(context, step, decision, comment || null);
+    await recordDecision(context, step, decision, comment ?? null);
     if (decision === 'rejected') await closeRequest(context, request, 'rejected');
     const status = decision === 'rejected' ? decision : await advanceRequest(context, request);
 
@@ -61,7 +66,6 @@ export function decideOaRequest(
       subjectId: requestId,
       params: { name: context.actor.name },
     });
-    publishRequestChange(context, request);
-    return getOaRequest(context, requestId);
+    await publishRequestChange(context, request);
   });
 }

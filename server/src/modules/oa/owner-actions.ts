@@ -24,7 +24,7 @@ function updateOwnRequest(
       );
     }
     await applyUpdate(context, request);
-    publishRequestChange(context, request);
+    await publishRequestChange(context, request);
     return getOaRequest(context, requestId);
   });
 }

@@ -5,7 +5,6 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { ALL_ROLES, STAFF_ROLES } from '../users/tables.ts';
 import { planApproval } from './approval-plan.ts';
 import { createOaRequest } from './create-request.ts';
-import { decideOaRequest } from './decide-request.ts';
 import { listLeavesToday } from './leaves-today.ts';
 import { cancelLeave, endLeaveEarly, withdrawOaRequest } from './owner-actions.ts';
 import { getOaRequest, listOwnOaRequests, readOaPhoto } from './requests.ts';
@@ -13,7 +12,6 @@ import {
   approvalPlanQuerySchema,
   approvalPlanSchema,
   createOaRequestSchema,
-  oaDecisionSchema,
   oaRequestSchema,
   studentLeaveSchema,
 } from './schemas.ts';
@@ -79,17 +77,6 @@ export const oaRoutes = [
     params: idParamsSchema,
     response: fileDownloadSchema,
     handler: (context, { params }) => readOaPhoto(context, params.id),
-  }),
-  defineRoute({
-    operationId: 'decideOaRequest',
-    summary: 'Approve or reject the current step',
-    method: 'post',
-    path: '/oa/requests/{id}/decision',
-    access: STAFF_ROLES,
-    params: idParamsSchema,
-    body: oaDecisionSchema,
-    response: oaRequestSchema,
-    handler: (context, { params, body }) => decideOaRequest(context, params.id, body),
   }),
   defineRoute({
     operationId: 'withdrawOaRequest',

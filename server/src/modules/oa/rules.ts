@@ -3,7 +3,6 @@ import type { Role } from '../users/tables.ts';
 import type { ApproverRole, OaRequestRow } from './tables.ts';
 
 export const MAX_REASON_LENGTH = 500;
-export const MAX_COMMENT_LENGTH = 500;
 export const MAX_DURATION_DAYS = 366;
 /** Longer student leave also needs an administrator. */
 const MAX_TEACHER_ONLY_LEAVE_HOURS = 72;

@@ -8,7 +8,7 @@ import {
 } from '../../http/schemas.ts';
 import { roleSchema, userSummarySchema } from '../users/schemas.ts';
 import { STAFF_ROLES } from '../users/tables.ts';
-import { MAX_COMMENT_LENGTH, MAX_REASON_LENGTH } from './rules.ts';
+import { MAX_REASON_LENGTH } from './rules.ts';
 import { OA_DECISIONS, OA_STATUSES, OA_TYPES } from './tables.ts';
 
 const oaTypeSchema = z.enum(OA_TYPES).openapi('OaType');
@@ -76,19 +76,6 @@ export const createOaRequestSchema = approvalPlanQuerySchema.extend({
   photoFileId: idSchema.optional(),
 });
 export type CreateOaRequest = z.output<typeof createOaRequestSchema>;
-
-export const oaDecisionSchema = z.object({
-  decision: z.enum(['approved', 'rejected']),
-  comment: defineTextSchema(MAX_COMMENT_LENGTH, 0).optional().describe('Required for a rejection.'),
-  stepIndex: z
-    .number()
-    .int()
-    .min(0)
-    .max(9)
-    .optional()
-    .describe('The currentStepIndex that the caller saw. It keeps a retry from deciding the next step.'),
-});
-export type OaDecision = z.output<typeof oaDecisionSchema>;
 
 export const studentLeaveSchema = z
   .object({ id: idSchema, student: userSummarySchema, startsAt: timestampSchema, endsAt: timestampSchema })

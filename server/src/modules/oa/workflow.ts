@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { SchoolContext, UserContext } from '../../context.ts';
 import { publishChange } from '../../realtime/events.ts';
-import { applyLeaveToChecks } from '../dorm/leave-checks.ts';
+import { applyLeaveToChecks, refreshPendingLeaveOnAlerts } from '../dorm/leave-checks.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { getUserSummary } from '../users/queries.ts';
 import { STAFF_ROLES } from '../users/tables.ts';
@@ -65,8 +65,12 @@ export async function advanceRequest(
   return 'pending';
 }
 
-/** Eligibility is not stored, so the change goes to every role that can hold a step. */
-export function publishRequestChange(context: SchoolContext, request: OaRequestRow): void {
+/**
+ * Refreshes the screens and absence alerts that show `request`.
+ * Eligibility is not stored, so the change goes to every role that can hold a step.
+ */
+export async function publishRequestChange(context: SchoolContext, request: OaRequestRow): Promise<void> {
+  if (request.type === 'leave') await refreshPendingLeaveOnAlerts(context, request.requesterId, request);
   publishChange(context, 'oa', { userIds: [request.requesterId], roles: STAFF_ROLES });
   publishChange(context, 'approvals', { roles: STAFF_ROLES });
 }

@@ -5,6 +5,7 @@ import { assignCardNumbers } from '../card/card-numbers.ts';
 import { replaceMembershipsInBulk, upsertClassesInBulk } from '../classes/bulk-write.ts';
 import { assignBedsInBulk } from '../dorm/bulk-assignment.ts';
 import { releaseDormRolesOfUser } from '../dorm/release-user.ts';
+import { publishApproverChange } from '../users/events.ts';
 import { upsertUsersInBulk } from '../users/bulk-write.ts';
 import { iterateBatches } from './batches.ts';
 import { getBedKey } from './cross-row-checks.ts';
@@ -75,5 +76,6 @@ export async function writePlan(
 
   const changedUserIds = changes.filter(change => change.existing).map(change => change.userId);
   publishChange(context, 'account', { userIds: changedUserIds });
+  publishApproverChange(context);
   return changes.filter(change => !change.existing).map(change => change.userId);
 }
