@@ -17,6 +17,8 @@ const BOOKING_DEFAULTS = {
   completedAt: null,
   noShowExcuse: null,
   cancelReason: null,
+  hasDoorLock: true,
+  hasBeacon: true,
 };
 
 export function registerBookingsRoutes(server) {

@@ -217,7 +217,7 @@ export const OPERATIONS = {
   listRosterImportErrors: [ADMIN, '/roster-imports/$rosterImport/errors'],
   applyRosterImport: [ADMIN, '/roster-imports/$rosterImport/apply'],
   issueRosterActivationCodes: [ADMIN, '/roster-imports/$rosterImport/activation-codes?language=en'],
-  scanTerminal: [STUDENT, '/terminals/$terminal/scan', { code: '0123456789abcdef' }],
+  scanTerminal: [ACADEMIC, '/terminals/$terminal/scan', { code: '0123456789abcdef' }],
   getTerminalDisplay: [TERMINAL, '/terminals/$terminal/display'],
   recordSpend: [TERMINAL, '/terminals/$terminal/spend', { ...KEY, amountCents: 100, cardNo: '$cardNo' }],
   reportDetections: [

@@ -4,6 +4,7 @@ import { useNoShowSummary } from '../../services/bookings';
 import type { Schema } from '../../types/api';
 import { useFormatters } from '../../utils/useFormatters';
 import { Banner } from '../common';
+import { hasCheckInButtons } from './CheckInButtons';
 import { NoShowBanner } from './NoShowBanner';
 
 type BookingProps = { booking: Schema<'Booking'> };
@@ -21,7 +22,7 @@ function CheckInBanner({ booking }: BookingProps): ReactElement {
     closesAt: formatTime(booking.checkInClosesAt),
     endsAt: formatTime(booking.endsAt),
   };
-  if (booking.terminalStatus === 'offline') {
+  if (booking.terminalStatus === 'offline' && hasCheckInButtons(booking)) {
     return (
       <Banner tone="amber" icon="cloud-offline-outline" message={t('bookings.banners.terminalOffline')} />
     );

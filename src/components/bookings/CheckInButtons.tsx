@@ -4,8 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../types/api';
 import { Button } from '../common';
 
-export function hasCheckInButtons({ isOwn, status, terminalStatus }: Schema<'Booking'>): boolean {
-  return isOwn && terminalStatus !== 'none' && (status === 'confirmed' || status === 'checkedIn');
+/** After check-in, another scan is useful only where it unlocks the door. */
+export function hasCheckInButtons({
+  isOwn,
+  status,
+  terminalStatus,
+  hasDoorLock,
+}: Schema<'Booking'>): boolean {
+  if (!isOwn || terminalStatus === 'none') return false;
+  return status === 'confirmed' || (status === 'checkedIn' && hasDoorLock);
 }
 
 /** Disabled until check-in opens, and while the terminal is offline. */
@@ -21,13 +28,15 @@ export function CheckInButtons({ booking }: { booking: Schema<'Booking'> }): Rea
         disabled={isDisabled}
         onPress={() => navigation.navigate('CheckIn', { method: 'scan' })}
       />
-      <Button
-        variant="secondary"
-        icon="bluetooth"
-        label={t('bookings.scanBeacon')}
-        disabled={isDisabled}
-        onPress={() => navigation.navigate('CheckIn', { method: 'beacon' })}
-      />
+      {booking.hasBeacon && (
+        <Button
+          variant="secondary"
+          icon="bluetooth"
+          label={t('bookings.scanBeacon')}
+          disabled={isDisabled}
+          onPress={() => navigation.navigate('CheckIn', { method: 'beacon' })}
+        />
+      )}
     </>
   );
 }

@@ -53,7 +53,7 @@ export function RoomBrowser({ kind }: { kind: Schema<'RoomKind'> }): ReactElemen
   const [expandedRoomId, setExpandedRoomId] = useState<string | null>();
   const openRoomId = expandedRoomId === undefined ? rooms?.find(room => room.open)?.id : expandedRoomId;
   const [selection, setSelection] = useState<{ roomId: string; startSlot: number } | null>(null);
-  const selectedRoom = rooms?.find(room => room.id === selection?.roomId);
+  const selectedRoom = availability?.rooms.find(room => room.id === selection?.roomId);
 
   function openBooking(bookingId: string): void {
     setSelection(null);

@@ -14,6 +14,11 @@ export function RoomStatusSection({ room }: { room: Schema<'AdminRoom'> }): Reac
   const [isClosing, setIsClosing] = useState(false);
   const isOnline = room.terminalStatus === 'online';
 
+  function openTerminal(): void {
+    if (room.terminal) navigation.navigate('TerminalDetail', { terminalId: room.terminal.id });
+    else navigation.navigate('RegisterTerminal', { roomId: room.id });
+  }
+
   return (
     <>
       <SectionHeader title={t('rooms.status')} />
@@ -40,7 +45,7 @@ export function RoomStatusSection({ room }: { room: Schema<'AdminRoom'> }): Reac
               />
             )
           }
-          onPress={() => navigation.navigate('AdminTerminals')}
+          onPress={openTerminal}
         />
       </ListGroup>
       <ErrorBanner error={openRoom.error} />

@@ -102,7 +102,8 @@ export function SlotLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { width: '20%', padding: 3 },
+  // Five cells of exactly 20% can exceed the row through rounding in Yoga, which wraps the fifth.
+  cell: { flexBasis: '19%', flexGrow: 1, padding: 3 },
   slot: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

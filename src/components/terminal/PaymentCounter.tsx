@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { TerminalClient } from '../../services/terminalClient';
 import { useChargePayCode } from '../../services/terminalMode';
 import type { Schema } from '../../types/api';
+import { parseAmountCents } from '../../utils/amounts';
 import { isPayCode } from '../../utils/terminalCodes';
+import { joinDetails } from '../../utils/text';
+import { useBackButton } from '../../utils/useBackButton';
 import { useFormatters } from '../../utils/useFormatters';
 import { Banner, Button, Column, Logo, ResultView, Row, Text } from '../common';
 import { AmountKeypad } from './AmountKeypad';
@@ -26,13 +29,19 @@ export function PaymentCounter({ client, display, isOnline }: PaymentCounterProp
   const [isScanning, setIsScanning] = useState(false);
   const [payCode, setPayCode] = useState('');
   const charge = useChargePayCode(client);
-  const amountCents = Math.round(Number(amount) * 100);
+  const amountCents = parseAmountCents(amount) ?? 0;
   const amountText = formatMoney(amountCents);
 
   function chargePayCode(scannedCode: string): void {
-    setPayCode(scannedCode);
-    charge.submit({ payCode: scannedCode, amountCents });
+    // A second code that is scanned during a charge is not sent, and must not become the one to resend.
+    if (charge.submit({ payCode: scannedCode, amountCents })) setPayCode(scannedCode);
   }
+
+  /** Leaving during a charge would let the amount change before its outcome is shown. */
+  function closeScanner(): void {
+    if (!charge.isPending) setIsScanning(false);
+  }
+  useBackButton(isScanning, closeScanner);
 
   function startSale(): void {
     charge.reset();
@@ -46,7 +55,7 @@ export function PaymentCounter({ client, display, isOnline }: PaymentCounterProp
         <ResultView
           icon="checkmark"
           title={t('terminals.counter.paid', { amount: formatMoney(charge.data.amountCents) })}
-          message={`${display.title} · ${formatTime(charge.data.at)}`}
+          message={joinDetails(display.title, formatTime(charge.data.at))}
         />
       </FullScreenLayout>
     );
@@ -74,8 +83,7 @@ export function PaymentCounter({ client, display, isOnline }: PaymentCounterProp
         foreignCodeMessage={t('terminals.counter.foreignCode')}
         parsePayload={payload => (isPayCode(payload) ? payload : null)}
         onScan={chargePayCode}
-        // Leaving during a charge would let the amount change before its outcome is shown.
-        onClose={() => setIsScanning(charge.isPending)}
+        onClose={closeScanner}
       />
     );
   }

@@ -17,7 +17,7 @@ export const rooms = {
   closedHint: 'Nobody can book this room',
   terminal: 'Door terminal',
   noTerminal: 'No terminal',
-  noTerminalHint: 'Staff check students in. Add one in Terminals.',
+  noTerminalHint: 'Staff check students in. Tap to add one.',
   terminalOffline: 'Terminal offline',
   online: 'Online',
   offline: 'Offline',

@@ -19,7 +19,7 @@ export const rooms: typeof english = {
   closedHint: '任何人都无法预约该房间',
   terminal: '门口终端',
   noTerminal: '无终端',
-  noTerminalHint: '由教职工为学生签到。可在“终端”中添加。',
+  noTerminalHint: '由教职工为学生签到。点按即可添加。',
   terminalOffline: '终端离线',
   online: '在线',
   offline: '离线',

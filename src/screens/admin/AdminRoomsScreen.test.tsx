@@ -68,3 +68,23 @@ test('shows a booking that was made after the list was shown', async () => {
   await screen.findByText('More bookings have been made. Check the list and try again.');
   expect(await screen.findByText('Lin Yue')).toBeOnTheScreen();
 });
+
+test("opens a room's terminal", async () => {
+  const { server, room } = await openRooms();
+  room.terminal.id = server.createTerminal().view.id;
+  await pressControl(/^P1/);
+
+  await pressControl(/^P1 door/);
+
+  expect(await screen.findByRole('button', { name: 'Replace key' })).toBeOnTheScreen();
+});
+
+test('offers to register a terminal for a room without one', async () => {
+  await openRooms();
+  await addRoom('P2');
+  await pressControl(/^P2/);
+
+  await pressControl(/^No terminal/);
+
+  expect(await screen.findByRole('button', { name: 'Register terminal' })).toBeOnTheScreen();
+});

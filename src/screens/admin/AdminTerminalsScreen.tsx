@@ -22,6 +22,7 @@ import {
   type TerminalFilter,
 } from '../../services/terminals';
 import type { Schema } from '../../types/api';
+import { joinDetails } from '../../utils/text';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useFormatters } from '../../utils/useFormatters';
 
@@ -50,8 +51,8 @@ function TerminalRow({ terminal }: { terminal: Schema<'Terminal'> }): ReactEleme
   const { status, lastSeenAt } = terminal;
   const subtitle =
     status === 'offline' && lastSeenAt
-      ? `${t('terminals.admin.lastSeen')} · ${formatRelativeTime(lastSeenAt)}`
-      : `${t(`terminals.types.${terminal.type}`)} · ${terminal.zone.name}`;
+      ? joinDetails(t('terminals.admin.lastSeen'), formatRelativeTime(lastSeenAt))
+      : joinDetails(t(`terminals.types.${terminal.type}`), terminal.zone.name);
   return (
     <ListRow
       icon={getTerminalIcon(terminal)}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { mockBackButton } from '../../../test/backButton';
 import { createBookingFixture } from '../../../test/bookingFixture';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
@@ -72,4 +73,14 @@ test('lists a decision in the history', async () => {
   await pressControl('History');
 
   expect(await screen.findByRole('button', { name: /Approved/ })).toHaveTextContent(/Lin Yue/);
+});
+
+test("ends the selection with Android's back button", async () => {
+  const pressBack = mockBackButton();
+  await openApprovals();
+  await pressControl('Select several');
+
+  await pressBack();
+
+  expect(await screen.findByRole('button', { name: 'Approve · Lin Yue' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApprovalCard } from '../../components/approvals/ApprovalCard';
@@ -24,6 +24,7 @@ import {
   type ApprovalBatchResult,
 } from '../../services/approvals';
 import type { Schema } from '../../types/api';
+import { useBackButton } from '../../utils/useBackButton';
 import { useErrorMessage } from '../../utils/useErrorMessage';
 
 const FILTERS = ['all', 'oa', 'lab'] as const;
@@ -38,6 +39,7 @@ export function ApprovalsScreen(): ReactElement {
   const approvals = query.data ?? [];
   const overview = useApprovalOverview().data;
   const selection = useApprovalSelection(approvals, overview?.maxBatchSize ?? 0);
+  useBackButton(useIsFocused() && selection.isActive, selection.endSelection);
   const decide = useDecideApproval();
   const approveBatch = useApproveBatch();
   const [approvingId, setApprovingId] = useState<string | null>(null);

@@ -38,6 +38,22 @@ test('offers no scan in a room without a terminal', async () => {
   expect(screen.queryByRole('button', { name: 'Scan door code' })).toBeNull();
 });
 
+test('offers no tap at a terminal without a beacon', async () => {
+  const { server, student, bookRoom } = createBookingFixture('17:55');
+  await renderApp(server, student, getBookingLink(bookRoom({ hasBeacon: false })));
+
+  await screen.findByRole('button', { name: 'Scan door code' });
+  expect(screen.queryByRole('button', { name: 'Tap near the door' })).toBeNull();
+});
+
+test('offers no second unlock at a terminal without a lock', async () => {
+  const { server, student, bookRoom } = createBookingFixture('18:20');
+  await renderApp(server, student, getBookingLink(bookRoom({ status: 'checkedIn', hasDoorLock: false })));
+
+  await screen.findByText(/^You are checked in/);
+  expect(screen.queryByRole('button', { name: 'Scan to unlock again' })).toBeNull();
+});
+
 test('ends a checked-in booking early after a confirmation', async () => {
   const { server, student, bookRoom } = createBookingFixture('18:20');
   await renderApp(server, student, getBookingLink(bookRoom({ status: 'checkedIn' })));

@@ -43,7 +43,11 @@ function HolderRow({ booking, onCheckIn }: { booking: Schema<'Booking'>; onCheck
     <ListRow
       leading={<Avatar name={holder.name} />}
       title={holder.name}
-      subtitle={joinDetails(room.name, formatTimeRange(booking.startsAt, booking.endsAt))}
+      subtitle={joinDetails(
+        room.name,
+        formatTimeRange(booking.startsAt, booking.endsAt),
+        isLesson && booking.purpose,
+      )}
       trailing={!canCheckInManually && badge}
       action={canCheckInManually && checkInButton}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { mockBackButton } from '../../../test/backButton';
 import { createFakeServer } from '../../../test/fake-server';
 import { Refusal } from '../../../test/fake-server/core';
 import { createFakeDevice } from '../../../test/fakes/device';
@@ -127,6 +128,14 @@ describe('at a counter', () => {
     await pressControl('Send again');
     await waitFor(() => expect(requestBodies).toHaveLength(2));
     expect(requestBodies[1]).toEqual(requestBodies[0]);
+  });
+
+  test("returns from the scanner to the amount with Android's back button", async () => {
+    const pressBack = mockBackButton();
+    await launchTerminal(COUNTER);
+    await pressKeys('7', 'Charge ¥7.00');
+    await pressBack();
+    expect(await screen.findByRole('button', { name: 'Charge ¥7.00' })).toBeEnabled();
   });
 
   test('starts a new sale from zero', async () => {

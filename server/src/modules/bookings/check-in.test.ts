@@ -120,6 +120,25 @@ test('reports an offline terminal on the booking before any scan', async () => {
   expect((await student.get(`/bookings/${booking.id}`)).body.terminalStatus).toBe('offline');
 });
 
+test.each([
+  [
+    { type: 'doorLock', deviceKind: 'hardware' },
+    { hasDoorLock: true, hasBeacon: true },
+  ],
+  [
+    { type: 'beacon', deviceKind: 'hardware' },
+    { hasDoorLock: false, hasBeacon: true },
+  ],
+  [
+    { type: 'doorLock', deviceKind: 'phone' },
+    { hasDoorLock: false, hasBeacon: false },
+  ],
+])('reports the capabilities of the terminal %j on the booking', async (overrides, expectedFlags) => {
+  const { school, student, lab, bookLab } = await createBookingFixture();
+  await school.createTerminal({ roomId: lab.id, ...overrides });
+  expect((await bookLab(student)).body).toMatchObject(expectedFlags);
+});
+
 test('records who made a manual check-in', async () => {
   const { teacher, booking, disconnectTerminal } = await createFixture('18:00');
   await disconnectTerminal();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createBookingFixture } from '../../../test/support/booking-fixture.ts';
+import { scanTerminal } from '../../../test/support/terminals.ts';
 import { schoolClosures } from '../schools/tables.ts';
-import { findCheckInBooking } from './check-in.ts';
 
 const THREE_WEEKS = { repeatUntil: '2027-03-15' };
 
@@ -78,11 +78,14 @@ test('forbids a student to reserve a lesson', async () => {
 });
 
 test('admits the teacher at any time during the lesson', async () => {
-  const { school, teacher, room, reserveLesson, getUserContext } = await createBookingFixture();
+  const { school, teacher, terminal, reserveLesson } = await createBookingFixture();
   const { body } = await reserveLesson(teacher);
   school.setTime('2027-03-01T18:45+08:00');
   await school.runJobs();
-  expect((await findCheckInBooking(getUserContext(teacher), room.id)).id).toBe(body.id);
+  expect((await scanTerminal(teacher, terminal)).body).toMatchObject({
+    bookingId: body.id,
+    isDoorUnlocked: true,
+  });
 });
 
 test('completes a lesson without a check-in', async () => {
@@ -102,6 +105,14 @@ test.each([
   const { body } = await teacher.get('/bookings?period=upcoming');
   await teacher.post(`/bookings/${body.items[1].id}/cancel-lesson`, { includesLaterWeeks });
   expect(await listUpcomingDates(teacher)).toEqual(expectedDates);
+});
+
+test('moves repeatUntil back when the later weeks are cancelled', async () => {
+  const { teacher, reserveLesson } = await createBookingFixture();
+  await reserveLesson(teacher, THREE_WEEKS);
+  const [firstWeek, , thirdWeek] = (await teacher.get('/bookings?period=upcoming')).body.items;
+  await teacher.post(`/bookings/${thirdWeek.id}/cancel-lesson`, { includesLaterWeeks: true });
+  expect((await teacher.get(`/bookings/${firstWeek.id}`)).body.repeatUntil).toBe('2027-03-08');
 });
 
 test('notifies the teacher once when an administrator cancels a weekly lesson', async () => {

@@ -104,6 +104,14 @@ export async function createLesson(
   });
 }
 
+/** Makes the occurrences before `date` report the week before it as their last. */
+async function endSeriesBefore(context: UserContext, lessonId: string, date: string): Promise<void> {
+  await context.db
+    .update(bookings)
+    .set({ repeatUntil: addCalendarDays(date, -7) })
+    .where(and(eq(bookings.lessonId, lessonId), lt(bookings.date, date)));
+}
+
 /** Cancels the occurrence `bookingId`. An administrator can cancel another user's, which notifies them. */
 export function cancelLesson(
   outerContext: UserContext,
@@ -124,6 +132,7 @@ export function cancelLesson(
       ? and(eq(bookings.lessonId, lessonId), gte(bookings.startsAt, startsAt))
       : eq(bookings.id, bookingId);
     const rows = await cancelBookings(context, scope, booking.isOwn ? 'holder' : 'admin');
+    if (includesLaterWeeks) await endSeriesBefore(context, lessonId, booking.date);
     if (!booking.isOwn) {
       await notifyCancelledHolders(context, rows);
       await recordAudit(context, 'lessonCancelled', booking.room, { cancelledBookingCount: rows.length });

@@ -128,6 +128,8 @@ export const bookingSchema = z
     noShowExcuse: defineNullable(z.enum(NO_SHOW_EXCUSES).openapi('NoShowExcuse')),
     cancelReason: defineNullable(z.enum(CANCEL_REASONS).openapi('CancelReason')),
     terminalStatus: terminalStatusSchema,
+    hasDoorLock: z.boolean().describe("A scan unlocks the room's door."),
+    hasBeacon: z.boolean().describe("The room's terminal advertises its code over Bluetooth."),
     createdAt: timestampSchema,
     canCancel: z.boolean(),
     canCheckIn: z.boolean().describe('The caller can scan now, to check in or to unlock again.'),

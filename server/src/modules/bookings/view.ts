@@ -2,7 +2,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { UserContext } from '../../context.ts';
 import type { Database } from '../../db/client.ts';
-import { isTerminalOnline } from '../terminals/queries.ts';
+import { hasLock, isTerminalOnline } from '../terminals/queries.ts';
 import { terminals, type Terminal } from '../terminals/tables.ts';
 import { userSummaryColumns } from '../users/queries.ts';
 import { users } from '../users/tables.ts';
@@ -34,7 +34,12 @@ export function buildBookingSelect(db: Database, approverCondition: SQL) {
       booking: bookings,
       room: roomColumns,
       holder: userSummaryColumns,
-      terminal: { id: terminals.id, lastSeenAt: terminals.lastSeenAt },
+      terminal: {
+        id: terminals.id,
+        type: terminals.type,
+        deviceKind: terminals.deviceKind,
+        lastSeenAt: terminals.lastSeenAt,
+      },
       approverName: approvers.name,
       checkedInByName: supervisors.name,
       isApprover: sql<boolean>`${approverCondition}`,
@@ -86,6 +91,8 @@ export function toBooking({ actor, now }: UserContext, row: SelectedBooking): Bo
     noShowExcuse: status === 'noShow' ? booking.noShowExcuse : null,
     cancelReason: booking.cancelReason,
     terminalStatus,
+    hasDoorLock: row.terminal !== null && hasLock(row.terminal),
+    hasBeacon: row.terminal?.deviceKind === 'hardware',
     createdAt: booking.createdAt,
     canCancel: (isOwn || (isLesson && actor.role === 'admin')) && isCancellable(booking, now),
     canCheckIn: isOwn && (isCheckInOpen(booking, now) || status === 'checkedIn'),

@@ -1,6 +1,7 @@
 import { defineRateLimit } from '../../http/rate-limit.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { BOOKING_ROLES } from '../bookings/rules.ts';
 import { getTerminalDisplay } from './display.ts';
 import {
   scanParamsSchema,
@@ -18,7 +19,7 @@ export const scanRoutes = [
     summary: "Check in to a room or dorm with a terminal's current code",
     method: 'post',
     path: '/terminals/{id}/scan',
-    access: ['student'],
+    access: BOOKING_ROLES,
     params: scanParamsSchema,
     body: scanRequestSchema,
     response: scanResultSchema,

@@ -4,8 +4,8 @@ import { completeCheckIn, findCheckInBooking, recordUnavailableScan } from '../b
 import { checkInAtDorm } from '../dorm/check-in.ts';
 import { recordDetection } from '../locate/detections.ts';
 import { isCheckInCodeValid } from '../terminals/check-in-codes.ts';
-import { isTerminalOnline } from '../terminals/queries.ts';
-import { confirmCheckIn, getActiveTerminal, hasLock, sendUnlockCommand } from '../terminals/service.ts';
+import { hasLock, isTerminalOnline } from '../terminals/queries.ts';
+import { confirmCheckIn, getActiveTerminal, sendUnlockCommand } from '../terminals/service.ts';
 import type { Terminal } from '../terminals/tables.ts';
 import type { ScanResult } from './scan-schemas.ts';
 

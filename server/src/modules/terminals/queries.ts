@@ -21,6 +21,11 @@ export function isTerminalOnline({ lastSeenAt }: Pick<Terminal, 'lastSeenAt'>): 
   return lastSeenAt !== null && Date.now() - lastSeenAt.getTime() < TERMINAL_TIMEOUT_MS;
 }
 
+/** A phone in terminal mode drives no lock, whatever the terminal's type. */
+export function hasLock({ type, deviceKind }: Pick<Terminal, 'type' | 'deviceKind'>): boolean {
+  return type === 'doorLock' && deviceKind === 'hardware';
+}
+
 /** Converts the real time of the last heartbeat to the clock of `context`, which outages are stored in. */
 export function getOutageStart(context: SchoolContext, { lastSeenAt, registeredAt }: Terminal): Date {
   const silenceMs = Date.now() - (lastSeenAt ?? registeredAt).getTime();

@@ -8,7 +8,7 @@ import { channels } from '../../realtime/events.ts';
 import { terminals, type Terminal } from './tables.ts';
 
 const UNLOCK_TIMEOUT_MS = 3000;
-const UNLOCK_RETRY_DELAY_MS = 500;
+const UNLOCK_RETRY_DELAY_MS = 250;
 
 /** `reference` is the terminal's id or its number. */
 export async function getActiveTerminal(
@@ -40,14 +40,10 @@ export async function lockTerminal(context: SchoolContext, terminalId: string): 
   return terminal;
 }
 
-export function hasLock(terminal: Terminal): boolean {
-  return terminal.type === 'doorLock' && terminal.deviceKind === 'hardware';
-}
-
 /**
  * Resolves to whether the terminal acknowledged in time. Call it outside any transaction.
- * A process that has just started does not know its peers yet and stops waiting for them at once, so a
- * command that fails early is sent once more. A terminal opens once per `commandId`.
+ * A process that has just started does not know its peers yet and does not wait for their answers, so the
+ * command is repeated until `expiresAt`. A terminal opens once per `commandId`.
  */
 export async function sendUnlockCommand(context: SchoolContext, terminal: Terminal): Promise<boolean> {
   const command = { commandId: randomUUID(), expiresAt: addMilliseconds(new Date(), UNLOCK_TIMEOUT_MS) };
@@ -55,10 +51,11 @@ export async function sendUnlockCommand(context: SchoolContext, terminal: Termin
   const publishCommand = (): Promise<boolean> =>
     context.events.publishWithAck(channels.terminal(terminal.id), 'unlock', command, getRemainingMs());
 
-  if (await publishCommand()) return true;
-  if (getRemainingMs() <= UNLOCK_RETRY_DELAY_MS) return false;
-  await sleep(UNLOCK_RETRY_DELAY_MS);
-  return publishCommand();
+  while (!(await publishCommand())) {
+    if (getRemainingMs() <= UNLOCK_RETRY_DELAY_MS) return false;
+    await sleep(UNLOCK_RETRY_DELAY_MS);
+  }
+  return true;
 }
 
 export function requestDisplayRefresh(context: SchoolContext, terminal: Terminal): void {
