@@ -70,7 +70,9 @@
     </style>
   </head>
   <body>
-    <div id="phone"></div>
+    <div id="phone">
+      <p style="margin: auto; font: 14px system-ui">Building the app. The first build takes a minute.</p>
+    </div>
     <div id="panel"></div>
     <script src="/dev/preview/index.bundle?platform=web&dev=false&minify=false"></script>
   </body>

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '../device/DeviceContext';
 import { useAppDispatch } from '../store';
 import { setAccount } from '../store/slices/sessionSlice';
@@ -31,7 +32,9 @@ export function useAccountRefresh(): void {
 export function useSignIn(): ApiMutation<Omit<RequestBody<'signIn'>, 'deviceName'>, void> {
   const { publicApi, startSession } = useRuntime();
   const { deviceName } = useDevice();
+  const { t } = useTranslation();
   return useApiMutation({
+    offlineMessage: t('auth.signInOffline'),
     mutationFn: async credentials =>
       startSession(await getData(publicApi.POST('/auth/login', { body: { ...credentials, deviceName } }))),
   });

@@ -78,10 +78,43 @@ test('a query that does not opt in is not stored', async () => {
 
   await runtime.queryClient.fetchQuery({ queryKey: ['health'], queryFn: () => 'Classmate' });
   await runtime.queryClient.fetchQuery({ ...PERSISTED, queryKey: ['card'], queryFn: () => 'Own card' });
-  await jest.advanceTimersByTimeAsync(3000);
 
-  const { queries } = JSON.parse(device.keyValueStorage.items.get('queries')).clientState;
-  expect(queries.map(query => query.state.data)).toEqual(['Own card']);
+  expect(await listStoredKeys(device)).toEqual(['card']);
+});
+
+async function listStoredKeys(device) {
+  await jest.advanceTimersByTimeAsync(3000);
+  return JSON.parse(device.keyValueStorage.items.get('queries')).clientState.queries.map(
+    query => query.queryKey[0],
+  );
+}
+
+test('the stored cache drops its oldest queries when it is full', async () => {
+  const { device, runtime } = await createFixture();
+
+  for (const key of ['old', 'middle', 'new']) {
+    await runtime.queryClient.fetchQuery({
+      ...PERSISTED,
+      queryKey: [key],
+      queryFn: () => 'x'.repeat(250_000),
+    });
+    await jest.advanceTimersByTimeAsync(1);
+  }
+
+  expect(await listStoredKeys(device)).toEqual(['new', 'middle']);
+});
+
+test('data that the server has withdrawn is removed from storage', async () => {
+  const { device, runtime } = await createFixture();
+  const options = { ...PERSISTED, queryKey: ['notices'], staleTime: 0 };
+  await runtime.queryClient.fetchQuery({ ...options, queryFn: () => 'Notice' });
+
+  await runtime.queryClient.prefetchQuery({
+    ...options,
+    queryFn: () => getData(runtime.api.GET('/withdrawn')),
+  });
+
+  expect(await listStoredKeys(device)).toEqual([]);
 });
 
 test('a request without a response after 10 s marks the API unreachable', async () => {

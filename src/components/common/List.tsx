@@ -1,9 +1,18 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { fixedColors, radii, spacing, useStyles, useTheme, type Palette, type Tone } from '../../theme';
+import {
+  fixedColors,
+  radii,
+  spacing,
+  useIsLargeText,
+  useStyles,
+  useTheme,
+  type Palette,
+  type Tone,
+} from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, IconTile, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -50,6 +59,17 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const styles = useStyles(buildStyles);
   const hasChevron = onPress && !trailing && !action && !selection;
+  const isLargeText = useIsLargeText();
+  const status = (
+    <>
+      {!!value && (
+        <Text variant="caption" color="muted" style={!isLargeText && styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={subtitle ? 40 : 34} /> : leading}
@@ -60,13 +80,9 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </Text>
         )}
+        {isLargeText && <Row wrap>{status}</Row>}
       </Column>
-      {!!value && (
-        <Text variant="caption" color="muted" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
+      {!isLargeText && status}
       {selection && <SelectionMark isSelected={selection.isSelected} />}
       {hasChevron && <Icon name="chevron-forward" size={17} color="muted" />}
     </>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { ApiError, NetworkError } from '../../services/api/errors';
+import { isAccessWithdrawn, NetworkError } from '../../services/api/errors';
 import { selectIsOnline, useAppSelector } from '../../store';
 import { useTheme } from '../../theme';
 import { useErrorMessage } from '../../utils/useErrorMessage';
@@ -21,7 +21,7 @@ export interface QueryResult<Data> {
 
 /** Cached data stays visible through a failed refetch, unless the server has withdrawn access to it. */
 export function getVisibleData<Data>({ data, error }: QueryResult<Data>): Data | undefined {
-  return error instanceof ApiError && (error.status === 403 || error.status === 404) ? undefined : data;
+  return isAccessWithdrawn(error) ? undefined : data;
 }
 
 /** What a query shows without data: a skeleton, or the failure with a retry. */

@@ -4,7 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,6 +51,10 @@ export function Sheet({ title, onClose, children, containsList }: SheetProps): R
     });
     return () => subscription.remove();
   }, []);
+
+  // A sheet is drawn above the navigator, so it would cover a screen that a notification opens.
+  const screenNavigation = useContext(NavigationContext);
+  useEffect(() => screenNavigation?.addListener('blur', () => modal.current?.dismiss()), [screenNavigation]);
 
   const heading = !!title && (
     <Text role="heading" variant="headline" style={containsList && styles.listTitle}>

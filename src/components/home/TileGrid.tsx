@@ -1,12 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
+import { StyleSheet, View } from 'react-native';
+import { spacing, useIsLargeText } from '../../theme';
 
 /** Two equal columns, or one when the text is large. */
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  const isSingleColumn = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
   return (
     <View style={styles.grid}>
       {Children.map(Children.toArray(children), tile => (

@@ -32,7 +32,7 @@ function buildDevice(id, rssi, uuid = BEACON_SERVICE_UUID) {
   return { id, rssi, serviceData: { [uuid]: btoa(id) } };
 }
 
-async function scan() {
+async function runScan() {
   const result = createBeaconScanner().scan();
   await jest.runAllTimersAsync();
   return result;
@@ -40,7 +40,7 @@ async function scan() {
 
 test('each beacon is reported once, the strongest first', async () => {
   createManager({ devices: [buildDevice('A', -80), buildDevice('B', -50), buildDevice('A', -70)] });
-  expect(await scan()).toEqual({
+  expect(await runScan()).toEqual({
     status: 'found',
     beacons: [
       { serviceData: Uint8Array.of(66), rssi: -50 },
@@ -51,18 +51,18 @@ test('each beacon is reported once, the strongest first', async () => {
 
 test('advertisements of other services are ignored', async () => {
   createManager({ devices: [buildDevice('A', -40, '0000feaa-0000-1000-8000-00805f9b34fb')] });
-  expect(await scan()).toEqual({ status: 'noneFound' });
+  expect(await runScan()).toEqual({ status: 'noneFound' });
 });
 
 test('the radio stops when the scan ends', async () => {
   const manager = createManager();
-  await scan();
+  await runScan();
   expect(manager.stopDeviceScan).toHaveBeenCalledTimes(1);
 });
 
 test('a refused Android permission is denied without creating the manager', async () => {
   requestBluetoothPermission.mockResolvedValueOnce('denied');
-  expect(await scan()).toEqual({ status: 'denied' });
+  expect(await runScan()).toEqual({ status: 'denied' });
   expect(BleManager).not.toHaveBeenCalled();
 });
 
@@ -72,7 +72,7 @@ test.each([
   [State.Unsupported, 'failed'],
 ])('the state %s after the permission dialog is %s', async (state, status) => {
   createManager({ states: [State.Unknown, state] });
-  expect(await scan()).toMatchObject({ status });
+  expect(await runScan()).toMatchObject({ status });
 });
 
 test.each([
@@ -81,7 +81,7 @@ test.each([
   [BleErrorCode.ScanStartFailed, 'failed'],
 ])('the scan error %i is %s', async (errorCode, status) => {
   createManager({ error: { errorCode } });
-  expect(await scan()).toMatchObject({ status });
+  expect(await runScan()).toMatchObject({ status });
 });
 
 test('aborting cancels the scan and stops the radio', async () => {

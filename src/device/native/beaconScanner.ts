@@ -19,14 +19,14 @@ const COMPARISON_WINDOW_MS = 1200;
 /** iOS reports `Unknown` until the user has answered its permission dialog. */
 function waitForState(manager: BleManager, signal?: AbortSignal): Promise<State> {
   return new Promise(resolve => {
-    const settle = (state: State): void => {
+    const settleState = (state: State): void => {
       subscription.remove();
       resolve(state);
     };
     const subscription = manager.onStateChange(state => {
-      if (state !== State.Unknown && state !== State.Resetting) settle(state);
+      if (state !== State.Unknown && state !== State.Resetting) settleState(state);
     }, true);
-    signal?.addEventListener('abort', () => settle(State.Unknown));
+    signal?.addEventListener('abort', () => settleState(State.Unknown));
   });
 }
 
@@ -47,18 +47,18 @@ function collectBeacons(manager: BleManager, signal?: AbortSignal): Promise<Beac
     const beacons = new Map<string, Beacon>();
     let timer = setTimeout(reportBeacons, SCAN_TIMEOUT_MS);
 
-    function settle(result: BeaconScanResult): void {
+    function settleScan(result: BeaconScanResult): void {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', cancel);
+      signal?.removeEventListener('abort', cancelScan);
       manager.stopDeviceScan().catch(logFailure);
       resolve(result);
     }
-    function cancel(): void {
-      settle(CANCELLED);
+    function cancelScan(): void {
+      settleScan(CANCELLED);
     }
     function reportBeacons(): void {
       const [strongest, ...others] = [...beacons.values()].sort((a, b) => b.rssi - a.rssi);
-      settle(strongest ? { status: 'found', beacons: [strongest, ...others] } : { status: 'noneFound' });
+      settleScan(strongest ? { status: 'found', beacons: [strongest, ...others] } : { status: 'noneFound' });
     }
     function recordBeacon(id: string, base64Data: string, rssi: number): void {
       if (beacons.size === 0) {
@@ -68,17 +68,17 @@ function collectBeacons(manager: BleManager, signal?: AbortSignal): Promise<Beac
       beacons.set(id, { serviceData: Uint8Array.from(atob(base64Data), byte => byte.charCodeAt(0)), rssi });
     }
 
-    signal?.addEventListener('abort', cancel);
+    signal?.addEventListener('abort', cancelScan);
     // No UUID filter: it matches the service list, for which the advertisement has no room.
     manager
       .startDeviceScan(null, { allowDuplicates: true, scanMode: ScanMode.LowLatency }, (error, device) => {
-        if (error) return settle(describeScanError(error));
+        if (error) return settleScan(describeScanError(error));
         const base64Data = device?.serviceData?.[BEACON_SERVICE_UUID];
         // iOS reports 127 when it could not measure the signal.
         if (base64Data && device.rssi !== null && device.rssi < 0)
           recordBeacon(device.id, base64Data, device.rssi);
       })
-      .catch(error => settle(createFailure(error)));
+      .catch(error => settleScan(createFailure(error)));
   });
 }
 

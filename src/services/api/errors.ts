@@ -19,6 +19,11 @@ export function getErrorCode(error: unknown): Schema<'ErrorCode'> | undefined {
   return error instanceof ApiError ? error.body.code : undefined;
 }
 
+/** True when data that was fetched earlier must no longer be shown. */
+export function isAccessWithdrawn(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
+
 /** Resolves an openapi-fetch call to its body, or rejects with an `ApiError`. */
 export async function getData<Data>(
   request: Promise<{ data?: Data; error?: Schema<'ErrorBody'>; response: Response }>,

@@ -1,10 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../../device/storage';
+import { isAccessWithdrawn } from '../api/errors';
 
 const CACHE_KEY = 'queries';
 const CACHE_MAX_AGE_MS = 7 * 24 * 3_600_000;
+/** Android reads at most 2 MB in one entry, and a character takes up to 3 bytes. */
+const MAX_CACHE_LENGTH = 600_000;
 /** Increase it when the shape of a persisted response changes. */
 const CACHE_VERSION = 1;
 
@@ -21,15 +24,32 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Applies each query's optional `meta.redactData`, which removes what must stay in memory. */
+/**
+ * Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`, after applying each one's optional
+ * `meta.redactData`, which removes what must stay in memory.
+ */
 function serializeCache(cache: PersistedClient): string {
-  const queries = cache.clientState.queries.map(query => {
-    const redactData = query.meta?.redactData;
-    return typeof redactData === 'function'
-      ? { ...query, state: { ...query.state, data: redactData(query.state.data) } }
-      : query;
-  });
+  let remainingLength = MAX_CACHE_LENGTH;
+  const queries = cache.clientState.queries
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .map(query => {
+      const redactData = query.meta?.redactData;
+      return typeof redactData === 'function'
+        ? { ...query, state: { ...query.state, data: redactData(query.state.data) } }
+        : query;
+    })
+    .filter(query => {
+      const { length } = JSON.stringify(query);
+      if (length > remainingLength) return false;
+      remainingLength -= length;
+      return true;
+    });
   return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
+}
+
+function shouldPersistQuery({ meta, state }: Query): boolean {
+  const isRecent = Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
+  return meta?.isPersisted === true && isRecent && !isAccessWithdrawn(state.error);
 }
 
 /** Restores and then saves the user's persisted queries. Resolves to a function that stops saving. */
@@ -57,7 +77,7 @@ export async function startCachePersistence(
     hydrateOptions: { defaultOptions: { queries: PERSISTED } },
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: query => query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateQuery: shouldPersistQuery,
     },
   });
   // The library discards a cache that it cannot read, and the app then starts without one.

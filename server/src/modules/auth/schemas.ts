@@ -58,7 +58,6 @@ export const biometricEnrolmentSchema = z.object({
     .max(1000)
     .describe('Base64 DER SubjectPublicKeyInfo of an RSA key, 2048 bits or more.'),
 });
-export type BiometricEnrolment = z.output<typeof biometricEnrolmentSchema>;
 
 export const challengeSchema = z.object({ challenge: z.string() });
 
