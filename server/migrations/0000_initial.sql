@@ -185,6 +185,12 @@ CREATE TABLE "pay_codes" (
 	CONSTRAINT "pay_codes_codeHash_unique" UNIQUE("code_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "retired_card_numbers" (
+	"school_id" uuid NOT NULL,
+	"card_no" text NOT NULL,
+	CONSTRAINT "retired_card_numbers_school_id_card_no_pk" PRIMARY KEY("school_id","card_no")
+);
+--> statement-breakpoint
 CREATE TABLE "class_members" (
 	"school_id" uuid NOT NULL,
 	"class_id" uuid NOT NULL,
@@ -587,6 +593,7 @@ ALTER TABLE "cards" ADD CONSTRAINT "cards_school_id_schools_id_fk" FOREIGN KEY (
 ALTER TABLE "pay_codes" ADD CONSTRAINT "pay_codes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_codes" ADD CONSTRAINT "pay_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_codes" ADD CONSTRAINT "pay_codes_transaction_id_card_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."card_transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retired_card_numbers" ADD CONSTRAINT "retired_card_numbers_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_members" ADD CONSTRAINT "class_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -10,6 +10,7 @@ const ERROR_DESCRIPTIONS: Record<RowErrorCode, string> = {
   conflictingColumns: 'two columns give different values',
   duplicate: 'duplicates row',
   inUse: 'another user has it',
+  retired: 'belongs to a replaced card',
   gradeConflict: 'the class has a different grade in row',
   notForRole: 'the field does not apply to the role',
   administrator: 'an import cannot make an administrator',

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { emitAppState, simulateBackground } from '../../../test/appState';
 import { createFakeServer } from '../../../test/fake-server';
 import { FAKE_PASSWORD } from '../../../test/fake-server/core';
@@ -108,4 +108,17 @@ test('the app never locks while biometric unlock is off', async () => {
   simulateBackground(60 * MINUTE_MS);
 
   expect(queryContent()).toBeOnTheScreen();
+});
+
+test('the back button leaves a locked app instead of navigating under the lock', async () => {
+  await launchUnlockedApp();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  simulateBackground(5 * MINUTE_MS);
+  await screen.findByText(LOCK_TITLE);
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  expect(handleBackPress()).toBe(true);
+  expect(exitApp).toHaveBeenCalled();
 });

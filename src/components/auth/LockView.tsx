@@ -1,12 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { useAccount, useSignOut } from '../../services/account';
 import { useBiometricSensor, useConfirmIdentity } from '../../services/biometrics';
 import { Banner, Button, Column, Text } from '../common';
 import { BiometricButton } from './BiometricButton';
 import { PasswordForm } from './PasswordForm';
+
+/** Android's back button would otherwise close the screens and sheets under the lock. */
+function useExitOnBackPress(): void {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
 
 /** Prompts for biometrics at once, which works offline. The password is the fallback and needs the server. */
 export function LockView({ onUnlock }: { onUnlock(): void }): ReactElement {
@@ -27,6 +39,7 @@ export function LockView({ onUnlock }: { onUnlock(): void }): ReactElement {
     onSuccess: ({ status }) => status === 'succeeded' && onUnlock(),
   });
   useEffect(() => showPrompt(), [showPrompt]);
+  useExitOnBackPress();
 
   return (
     <>

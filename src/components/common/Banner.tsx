@@ -10,15 +10,17 @@ interface BannerProps {
   tone: Tone;
   icon: IconName;
   message: string;
+  /** False for a countdown, which a screen reader would announce at every tick. */
+  isLive?: boolean;
   onPress?(): void;
 }
 
-export function Banner({ tone, icon, message, onPress }: BannerProps): ReactElement {
+export function Banner({ tone, icon, message, isLive = true, onPress }: BannerProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   const banner = (
     <View
       role={tone === 'red' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={isLive ? 'polite' : 'off'}
       style={[styles.banner, { backgroundColor }]}
     >
       <Icon name={icon} size={18} color={tone} />

@@ -15,3 +15,8 @@ export function toMinuteOfDay(instant: Date): number {
 export function formatMinuteOfDay(minuteOfDay: number): string {
   return toReferenceInstant(minuteOfDay).toISOString().slice(11, 16);
 }
+
+/** "22:00 – 06:00". */
+export function formatMinuteRange(startMinute: number, endMinute: number): string {
+  return `${formatMinuteOfDay(startMinute)} – ${formatMinuteOfDay(endMinute)}`;
+}

@@ -34,7 +34,8 @@ export const card = {
     hint: 'Show this at the counter. It works once. Never send it to anyone.',
     renewsIn: 'New code in {{seconds}} s',
     expiresIn: 'Expires in {{seconds}} s',
-    cannotRenew: 'No connection. This code works until it expires, but your receipt may be late.',
+    cannotRenew:
+      'Cannot get a new code right now. This code works until it expires, but your receipt may be late.',
     paid: 'Paid {{amount}}',
     frozenTitle: 'Your card is frozen',
     frozenMessage: 'Unfreeze it to pay with a code.',
@@ -63,7 +64,7 @@ export const card = {
     reasonHint: 'The card holder sees this.',
     replaceCard: 'Replace card',
     replaceMessage:
-      'The card ending in {{suffix}} stops working for good. The balance and history move to the new card.',
+      'The card ending in {{suffix}} stops working for good. The new card works straight away, with the same balance and history.',
     issueCard: 'Issue card',
     issueMessage: 'The card uses the existing balance and works straight away.',
     newNumber: 'New card number',
@@ -88,6 +89,7 @@ export const card = {
     CARD_NOT_FOUND: 'This card is not registered at the school.',
     CARD_FROZEN: 'This card is frozen.',
     CARD_NUMBER_IN_USE: 'That card number is already in use.',
+    CARD_NUMBER_RETIRED: 'That card was replaced and cannot be used again.',
     INSUFFICIENT_BALANCE: 'There is not enough money on the card.',
     PAY_CODE_INVALID: 'This pay code has expired or was already used.',
     REFUND_EXCEEDS_SPEND: 'That is more than is left to refund on this payment.',

@@ -86,6 +86,7 @@ export const rosterImport = {
     extraCells: 'This row has more cells than the header. Put quotes around any text that contains a comma.',
     conflictingColumns: 'Two columns give different values. Keep one.',
     duplicate: 'Row {{otherRowNumber}} has the same one.',
+    retired: 'That card was replaced and cannot be used again.',
     inUse: 'Someone else already has it.',
     gradeConflict: 'Row {{otherRowNumber}} gives this class a different grade.',
     notForRole:

@@ -78,6 +78,7 @@ export const rosterImport: typeof english = {
     extraCells: '该行的单元格多于表头。含逗号的内容请加上引号。',
     conflictingColumns: '有两列的内容不一致，请只保留一个。',
     duplicate: '与第 {{otherRowNumber}} 行重复。',
+    retired: '该卡已作废，不能再次使用。',
     inUse: '已被其他人使用。',
     gradeConflict: '第 {{otherRowNumber}} 行为该班级填写了不同的年级。',
     notForRole: '不适用于该角色。班级仅限学生和教师，床位仅限学生。',

@@ -37,6 +37,30 @@ test.each([
     'Lin Yue · +¥200.00 By Gao Lan',
   ],
   [
+    { action: 'cardNumberReplaced', subjectName: 'Lin Yue', details: { cardNoSuffix: '7788' } },
+    'Lin Yue · Card ending in 7788 By Gao Lan',
+  ],
+  [
+    { action: 'zoneCreated', subjectName: 'Roof', details: { building: 'Science', restriction: 'always' } },
+    'Roof · Always restricted · Science By Gao Lan',
+  ],
+  [
+    {
+      action: 'zoneUpdated',
+      subjectName: 'Pool',
+      details: { restriction: 'daily', startMinute: 0, endMinute: 360 },
+    },
+    'Pool · Restricted 00:00 – 06:00 By Gao Lan',
+  ],
+  [
+    { action: 'classUpdated', subjectName: 'Class 10A', details: { grade: 11 } },
+    'Class 10A · Grade 11 By Gao Lan',
+  ],
+  [
+    { action: 'roomUpdated', subjectName: 'Physics Lab', details: { capacity: 24 } },
+    'Physics Lab · For 24 people By Gao Lan',
+  ],
+  [
     { action: 'schoolCreated', subjectName: 'Hillside', actorName: null },
     'Hillside From the server’s command line',
   ],

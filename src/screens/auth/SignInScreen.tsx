@@ -23,7 +23,14 @@ function LockoutCountdown({ lockedUntil }: { lockedUntil: string }): ReactElemen
   const remainingMs = Date.parse(lockedUntil) - useNow(1000);
   if (remainingMs <= 0) return null;
   const countdown = new Date(remainingMs).toISOString().slice(14, 19);
-  return <Banner tone="red" icon="lock-closed-outline" message={t('auth.lockedCountdown', { countdown })} />;
+  return (
+    <Banner
+      tone="red"
+      icon="lock-closed-outline"
+      message={t('auth.lockedCountdown', { countdown })}
+      isLive={false}
+    />
+  );
 }
 
 export function SignInScreen(): ReactElement {

@@ -9,7 +9,7 @@ import {
   SearchField,
   type StatusViewProps,
 } from '../../components/common';
-import { formatMinuteOfDay } from '../../components/locate/minuteOfDay';
+import { formatMinuteRange } from '../../components/locate/minuteOfDay';
 import { useZones } from '../../services/zones';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
@@ -30,8 +30,7 @@ function ZoneRow({ zone }: { zone: Zone }): ReactElement {
       subtitle={joinDetails(
         restriction.kind === 'none' && building !== name && building,
         restriction.kind === 'always' && t('locate.zones.restrictions.always'),
-        restriction.kind === 'daily' &&
-          `${formatMinuteOfDay(restriction.startMinute)} – ${formatMinuteOfDay(restriction.endMinute)}`,
+        restriction.kind === 'daily' && formatMinuteRange(restriction.startMinute, restriction.endMinute),
         terminalCount === 0
           ? t('locate.zones.noTerminals')
           : t('locate.zones.terminals', { count: terminalCount }),

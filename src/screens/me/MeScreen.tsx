@@ -24,13 +24,33 @@ import { joinDetails } from '../../utils/text';
 const LANGUAGES = ['en', 'zh'] as const;
 const APPEARANCES = ['system', 'dark', 'light'] as const;
 
+function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const [isPending, setIsPending] = useState(false);
+  const confirmSignOut = (): void => {
+    setIsPending(true);
+    void signOut();
+  };
+  return (
+    <ConfirmSheet
+      title={t('me.signOutTitle')}
+      message={t('me.signOutMessage')}
+      confirmLabel={t('me.signOut')}
+      isDestructive
+      mutation={{ isPending, error: null }}
+      onConfirm={confirmSignOut}
+      onClose={onClose}
+    />
+  );
+}
+
 export function MeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, school } = useAccount();
   const { appVersion } = useDevice();
   const dispatch = useAppDispatch();
-  const signOut = useSignOut();
   const appearance = useAppSelector(state => state.preferences.appearance);
   const mutedCount = useAppSelector(state => state.preferences.mutedCategories.length);
   const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | 'signOut' | null>(null);
@@ -103,16 +123,7 @@ export function MeScreen(): ReactElement {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'signOut' && (
-        <ConfirmSheet
-          title={t('me.signOutTitle')}
-          message={t('me.signOutMessage')}
-          confirmLabel={t('me.signOut')}
-          isDestructive
-          onConfirm={signOut}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
     </ScreenLayout>
   );
 }

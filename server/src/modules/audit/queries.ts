@@ -24,7 +24,6 @@ export async function listAuditEntries(
       and(
         eq(auditEntries.schoolId, school.id),
         query.action && eq(action, query.action),
-        query.actorId ? eq(actorId, query.actorId) : undefined,
         search ? or(matchSubstring(subjectName, search), matchSubstring(users.name, search)) : undefined,
         startDate ? gte(at, getDayStart(startDate)) : undefined,
         endDate ? lt(at, getDayStart(addCalendarDays(endDate, 1))) : undefined,

@@ -7,7 +7,6 @@ const auditActionSchema = z.enum(AUDIT_ACTIONS).openapi('AuditAction');
 
 export const auditQuerySchema = pageQuerySchema.extend({
   action: auditActionSchema.optional(),
-  actorId: idSchema.optional(),
   search: defineTextSchema(80, 0).optional().describe('Matches the name of the actor or the subject.'),
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional().describe('Inclusive.'),

@@ -1,6 +1,8 @@
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { TEST_PASSWORD } from '../../../test/support/factories.ts';
-import { createTestSchool } from '../../../test/support/test-school.ts';
+import { createTestSchool, db } from '../../../test/support/test-school.ts';
+import { users } from '../users/tables.ts';
 
 async function createFixture() {
   const school = await createTestSchool();
@@ -94,4 +96,25 @@ test('refuses a disabled user', async () => {
   const { school, signIn } = await createFixture();
   const { accountNo } = await school.createUser('student', { status: 'disabled' });
   expect((await signIn({ accountNo })).status).toBe(401);
+});
+
+async function isBlockingAnotherQuery(transaction) {
+  const { rows } = await transaction.execute(
+    sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`,
+  );
+  return rows.length > 0;
+}
+
+test.each([
+  ['the password changes', { passwordHash: 'another hash' }],
+  ['the user is disabled', { status: 'disabled' }],
+])('refuses a sign-in during which %s', async (_description, change) => {
+  const { user, signIn } = await createFixture();
+  const { pendingResponse } = await db.transaction(async transaction => {
+    await transaction.update(users).set(change).where(eq(users.id, user.id));
+    const response = signIn();
+    await expect.poll(() => isBlockingAnotherQuery(transaction), { timeout: 10_000 }).toBe(true);
+    return { pendingResponse: response };
+  });
+  expect((await pendingResponse).status).toBe(401);
 });

@@ -78,6 +78,21 @@ test.each(['student', 'admin'])(
   },
 );
 
+test.each(['student', 'admin'])('refuses a replaced number as a new number for the %s', async role => {
+  const fixture = await createCardFixture();
+  await fixture.admin.put(`/cards/${fixture.student.id}/number`, { cardNo: 'C-2002' });
+  const response = await fixture.admin.put(`/cards/${fixture[role].id}/number`, { cardNo: 'c-1001' });
+  expect(response.body.code).toBe('CARD_NUMBER_RETIRED');
+  expect((await fixture.chargeCard(100)).body.code).toBe('CARD_NOT_FOUND');
+});
+
+test('refuses a replaced number in a bulk assignment', async () => {
+  const { school, student, admin } = await createCardFixture();
+  await admin.put(`/cards/${student.id}/number`, { cardNo: 'C-2002' });
+  const assignment = assignCardNumbers(school.getContext(), [{ userId: admin.id, cardNo: 'C-1001' }]);
+  await expect(assignment).rejects.toThrow('cardNo belongs to a replaced card');
+});
+
 test('assigns numbers in bulk only to users without one', async () => {
   const { school, student, admin } = await createCardFixture();
   await assignCardNumbers(school.getContext(), [

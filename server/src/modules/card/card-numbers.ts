@@ -1,16 +1,15 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { runInTransaction, type SchoolContext, type UserContext } from '../../context.ts';
 import { isConstraintViolation } from '../../db/client.ts';
 import { ApiError } from '../../http/errors.ts';
 import { recordAudit } from '../audit/service.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { getUserSummary } from '../users/queries.ts';
-import { users } from '../users/tables.ts';
 import { unfreezeCardOfUser } from './freeze.ts';
 import { lockCard, publishCardChange } from './ledger.ts';
 import { getCard } from './queries.ts';
 import type { Card } from './schemas.ts';
-import { cards } from './tables.ts';
+import { cards, retiredCardNumbers } from './tables.ts';
 
 function createNumberInUseError(): ApiError {
   return new ApiError('CARD_NUMBER_IN_USE', 'cardNo is already assigned');
@@ -20,24 +19,40 @@ function rethrowNumberConflict(error: unknown): never {
   throw isConstraintViolation(error, 'cards_card_no_unique') ? createNumberInUseError() : error;
 }
 
-/** Gives each user a number, as parsed by `cardNoSchema`. A user who already has one keeps it. */
+/** Call it after writing the numbers: that write waits for a concurrent replacement that retires one. */
+async function assertNotRetired(context: SchoolContext, cardNumbers: string[]): Promise<void> {
+  const retiredCount = await context.db.$count(
+    retiredCardNumbers,
+    and(
+      eq(retiredCardNumbers.schoolId, context.school.id),
+      sql`${retiredCardNumbers.cardNo} = any(${sql.param(cardNumbers)}::text[])`,
+    ),
+  );
+  if (retiredCount > 0) throw new ApiError('CARD_NUMBER_RETIRED', 'cardNo belongs to a replaced card');
+}
+
+/**
+ * Gives each user a number, as parsed by `cardNoSchema`. A user who already has one keeps it.
+ * Call it in a transaction.
+ */
 export async function assignCardNumbers(
   context: SchoolContext,
   assignments: { userId: string; cardNo: string }[],
 ): Promise<void> {
   const userIds = sql.param(assignments.map(assignment => assignment.userId));
-  const cardNumbers = sql.param(assignments.map(assignment => assignment.cardNo));
+  const cardNumbers = assignments.map(assignment => assignment.cardNo);
   await context.db
     .execute(
       sql`
       insert into ${cards} (school_id, user_id, card_no)
-      select ${context.school.id}, * from unnest(${userIds}::uuid[], ${cardNumbers}::text[])
+      select ${context.school.id}, * from unnest(${userIds}::uuid[], ${sql.param(cardNumbers)}::text[])
       on conflict (user_id) do update set card_no = excluded.card_no where cards.card_no is null`,
     )
     .catch(rethrowNumberConflict);
+  await assertNotRetired(context, cardNumbers);
 }
 
-/** The previous number stops working, so the card of an active user is unfrozen. */
+/** Retires the previous number, which makes it safe to unfreeze the card. */
 export function replaceCardNumber(outerContext: UserContext, userId: string, cardNo: string): Promise<Card> {
   return runInTransaction(outerContext, async context => {
     const holder = await getUserSummary(context, userId);
@@ -48,9 +63,11 @@ export function replaceCardNumber(outerContext: UserContext, userId: string, car
       .set({ cardNo })
       .where(eq(cards.userId, userId))
       .catch(rethrowNumberConflict);
-
-    const [user] = await context.db.select({ status: users.status }).from(users).where(eq(users.id, userId));
-    if (user?.status === 'active') await unfreezeCardOfUser(context, userId);
+    await assertNotRetired(context, [cardNo]);
+    if (card.cardNo !== null) {
+      await context.db.insert(retiredCardNumbers).values({ schoolId: card.schoolId, cardNo: card.cardNo });
+    }
+    await unfreezeCardOfUser(context, userId);
 
     const cardNoSuffix = cardNo.slice(-4);
     await recordAudit(context, 'cardNumberReplaced', holder, { cardNoSuffix });

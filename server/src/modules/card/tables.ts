@@ -5,6 +5,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -41,6 +42,13 @@ export const cards = pgTable(
   ],
 );
 export type CardRow = typeof cards.$inferSelect;
+
+/** The numbers of replaced cards. None is assigned again, so that a lost card never pays again. */
+export const retiredCardNumbers = pgTable(
+  'retired_card_numbers',
+  { schoolId: schoolIdColumn(), cardNo: text().notNull() },
+  table => [primaryKey({ columns: [table.schoolId, table.cardNo] })],
+);
 
 /** Append-only: a trigger rejects UPDATE and DELETE. */
 export const cardTransactions = pgTable(

@@ -30,6 +30,7 @@ export async function checkExclusiveUse(
       if (key === null) continue;
       const earlierRow = claimingRows.get(key);
       if (retainedKeys.has(key)) addRowError(row, field, 'inUse');
+      else if (field === 'cardNo' && directory.retiredCardNos.has(key)) addRowError(row, field, 'retired');
       else if (earlierRow) addRowError(row, field, 'duplicate', earlierRow);
       else claimingRows.set(key, row);
     }

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
-import { cards } from '../card/tables.ts';
+import { cards, retiredCardNumbers } from '../card/tables.ts';
 import { classes, classMembers } from '../classes/tables.ts';
 import { dormAssignments, dormBuildings, dormRooms } from '../dorm/tables.ts';
 import { users, type Role, type User } from '../users/tables.ts';
@@ -53,6 +53,7 @@ export class NameIndex {
 
 /** The school's current users, classes and dorm rooms, for one comparison with a file. */
 export class Directory {
+  readonly retiredCardNos = new Set<string>();
   readonly users = new Map<string, ExistingUser>();
   readonly classGrades = new Map<string, number>();
   readonly accountNos = new NameIndex();
@@ -140,5 +141,11 @@ export async function loadDirectory(context: SchoolContext): Promise<Directory> 
     directory.buildingNames.addStored(buildingName);
     if (roomName !== null) directory.getRoomNames(buildingName).addStored(roomName);
   }
+
+  const retiredRows = await db
+    .select()
+    .from(retiredCardNumbers)
+    .where(eq(retiredCardNumbers.schoolId, school.id));
+  for (const { cardNo } of retiredRows) directory.retiredCardNos.add(cardNo);
   return directory;
 }

@@ -137,3 +137,12 @@ test('a preview is deleted after a day', async () => {
   await school.runJobs();
   expect((await admin.get(`/roster-imports/${id}`)).status).toBe(404);
 });
+
+test('the number of a replaced card is a row error', async () => {
+  const { admin, importLines, preview, listErrors } = await createRosterFixture();
+  await importLines(ROSTER_HEADER, CHEN_YU);
+  const [student] = (await admin.get('/users?role=student')).body.items;
+  await admin.put(`/cards/${student.id}/number`, { cardNo: 'C9' });
+  const errors = await listErrors(await preview(ROSTER_HEADER, 'S2,Li Na,Student,,,,,,,C1'));
+  expect(errors).toMatchObject([{ field: 'cardNo', code: 'retired' }]);
+});

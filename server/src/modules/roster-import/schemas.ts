@@ -30,6 +30,7 @@ const rowErrorCodeSchema = z
     'conflictingColumns',
     'duplicate',
     'inUse',
+    'retired',
     'gradeConflict',
     'notForRole',
     'administrator',
