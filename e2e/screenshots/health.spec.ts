@@ -18,6 +18,14 @@ test('health check-in', async ({ demo, openApp }) => {
   await captureScreen(page, 'health-result');
 });
 
+test('health check-in without location access', async ({ demo, openApp }) => {
+  const page = await openApp(demo.student, '/health-check-in');
+  await page.evaluate(() => sessionStorage.setItem('preview.location', 'denied'));
+  await page.reload();
+  await expect(page.getByText('Location access is off')).toBeVisible();
+  await captureScreen(page, 'health-no-location');
+});
+
 test('health history', async ({ demo, openApp }) => {
   const page = await openApp(demo.student, '/health-history');
   await page.getByRole('switch', { name: 'Daily reminder' }).click();

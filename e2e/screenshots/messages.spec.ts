@@ -28,6 +28,16 @@ test('sent notices', async ({ demo, openApp }) => {
   await captureScreen(page, 'notices-unread-recipients');
 });
 
+test('withdrawn notice', async ({ demo, openApp }) => {
+  const page = await openApp(demo.teacher, '/messages?section=sent');
+  await page.getByText('Science fair entries close Friday').click();
+  await page.getByRole('button', { name: 'Withdraw notice' }).click();
+  await expect(page.getByText('Withdraw this notice?')).toBeVisible();
+  await page.getByRole('button', { name: 'Withdraw notice' }).last().click();
+  await expect(page.getByText('You withdrew this notice')).toBeVisible();
+  await captureScreen(page, 'notices-withdrawn');
+});
+
 test('new notice', async ({ demo, openApp }) => {
   const page = await openApp(demo.teacher, '/compose-notice');
   await page.getByRole('checkbox', { name: 'Class 10A' }).click();

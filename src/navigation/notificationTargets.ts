@@ -4,23 +4,19 @@ import { bookingNotificationTargets } from './stacks/bookingScreens';
 import { cardNotificationTargets } from './stacks/cardScreens';
 import { dormNotificationTargets } from './stacks/dormScreens';
 import { healthNotificationTargets } from './stacks/healthScreens';
-import { locateNotificationTargets } from './stacks/locateScreens';
 import { messageNotificationTargets } from './stacks/messageScreens';
 import { oaNotificationTargets } from './stacks/oaScreens';
 import { safetyNotificationTargets } from './stacks/safetyScreens';
-import { terminalNotificationTargets } from './stacks/terminalScreens';
 import type { NotificationTargets, ScreenTarget } from './types';
 
 const NOTIFICATION_TARGETS: NotificationTargets = {
   ...bookingNotificationTargets,
-  ...terminalNotificationTargets,
   ...safetyNotificationTargets,
   ...healthNotificationTargets,
   ...messageNotificationTargets,
   ...oaNotificationTargets,
   ...dormNotificationTargets,
   ...cardNotificationTargets,
-  ...locateNotificationTargets,
   ...adminNotificationTargets,
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { setChatText } from '../../store/slices/draftsSlice';
 import { fixedColors, MIN_TOUCH_SIZE, radii, spacing, useStyles, useTheme, type Palette } from '../../theme';
@@ -8,6 +8,8 @@ import { Icon, Row, Text, Touchable } from '../common';
 
 /** The character count appears from this share of the limit on. */
 const COUNTER_THRESHOLD = 0.9;
+const LINE_HEIGHT = 20;
+const MAX_FONT_SCALE = 2;
 
 interface MessageComposerProps {
   peerId: string;
@@ -22,6 +24,9 @@ export function MessageComposer({ peerId, maxLength, onSend }: MessageComposerPr
   const styles = useStyles(buildStyles);
   const dispatch = useAppDispatch();
   const text = useAppSelector(state => state.drafts.chatTexts[peerId] ?? '');
+  const { fontScale } = useWindowDimensions();
+  // A multiline input can keep its grown height when its value is cleared.
+  const emptyStyle = { height: LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + 2 * spacing.md };
   const isEmpty = text.trim() === '';
 
   return (
@@ -38,11 +43,11 @@ export function MessageComposer({ peerId, maxLength, onSend }: MessageComposerPr
           placeholder={t('messages.placeholder')}
           placeholderTextColor={palette.mutedText}
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           maxLength={maxLength}
           value={text}
           onChangeText={nextText => dispatch(setChatText({ peerId, text: nextText }))}
-          style={[styles.input, text === '' && styles.emptyInput]}
+          style={[styles.input, text === '' && emptyStyle]}
         />
         <Touchable
           aria-label={t('messages.send')}
@@ -71,7 +76,6 @@ const buildStyles = (palette: Palette) =>
       color: palette.text,
       backgroundColor: palette.raised,
     },
-    emptyInput: { height: MIN_TOUCH_SIZE },
     sendButton: {
       width: MIN_TOUCH_SIZE,
       height: MIN_TOUCH_SIZE,

@@ -39,7 +39,7 @@ export function NoticeCard({ notice }: { notice: NoticeListItem }): ReactElement
         <Text variant="small" color="muted">
           {joinDetails(byline, formatListTime(notice.createdAt))}
         </Text>
-        <Row gap="sm">
+        <Row gap="sm" wrap style={styles.badges}>
           {notice.attachmentCount > 0 && (
             <Row gap="none" aria-label={t('notices.attachmentCount', { count: notice.attachmentCount })}>
               <Icon name="attach" size={17} color="muted" />
@@ -66,5 +66,6 @@ const buildStyles = (palette: Palette) =>
       borderRadius: radii.round,
       backgroundColor: palette.tones.blue.foreground,
     },
+    badges: { maxWidth: '100%' },
     footer: { marginTop: spacing.xs },
   });

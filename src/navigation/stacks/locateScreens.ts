@@ -3,7 +3,6 @@ import { LocateLookupsScreen } from '../../screens/locate/LocateLookupsScreen';
 import { LocateResultScreen } from '../../screens/locate/LocateResultScreen';
 import { LocateScreen } from '../../screens/locate/LocateScreen';
 import { ZoneFormScreen } from '../../screens/locate/ZoneFormScreen';
-import type { NotificationTargets } from '../types';
 
 export const locateScreens = {
   Locate: LocateScreen,
@@ -12,5 +11,3 @@ export const locateScreens = {
   AdminZones: AdminZonesScreen,
   ZoneForm: ZoneFormScreen,
 };
-
-export const locateNotificationTargets: NotificationTargets = {};

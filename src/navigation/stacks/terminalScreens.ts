@@ -4,7 +4,6 @@ import { RegisterTerminalScreen } from '../../screens/admin/RegisterTerminalScre
 import { TerminalDetailScreen } from '../../screens/admin/TerminalDetailScreen';
 import { CheckInScreen } from '../../screens/terminal/CheckInScreen';
 import { TerminalPairingScreen } from '../../screens/terminal/TerminalPairingScreen';
-import type { NotificationTargets } from '../types';
 
 export const terminalScreens = {
   CheckIn: CheckInScreen,
@@ -18,5 +17,3 @@ export const signedOutTerminalScreens = {
   // Without a link, so that the navigator starts at sign-in when terminal mode ends.
   TerminalPairing: { screen: TerminalPairingScreen, linking: null },
 };
-
-export const terminalNotificationTargets: NotificationTargets = {};

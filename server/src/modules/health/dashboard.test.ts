@@ -125,6 +125,14 @@ test.each([
   expect((await teacher.post(`${classPath}/remind`)).status).toBe(expectedStatus);
 });
 
+test("accepts a reminder just after midnight despite yesterday's last one", async () => {
+  const { school, teacher, classPath } = await createFixture();
+  school.setTime('2027-03-01T23:55+08:00');
+  await teacher.post(`${classPath}/remind`);
+  school.setTime('2027-03-02T00:05+08:00');
+  expect((await teacher.post(`${classPath}/remind`)).status).toBe(200);
+});
+
 test('exports a reading without its coordinates', async () => {
   const { teacher, feverStudent, schoolClass } = await createFixture();
   const rows = await readSheet((await teacher.get(`/health/export?classId=${schoolClass.id}`)).body);

@@ -1,9 +1,9 @@
-import { subMinutes } from 'date-fns';
+import { max, subMilliseconds, subMinutes } from 'date-fns';
 import { eq, lte } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/events.ts';
-import { getLocalDate } from '../../utils/school-time.ts';
+import { getLocalDate, getLocalInstant } from '../../utils/school-time.ts';
 import { getOwnClass, listOwnClasses } from '../classes/list-classes.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { countStudents, countStudentsByClass, listRoster, sumStatusCounts } from './roster.ts';
@@ -44,9 +44,10 @@ async function findReminderTime(context: UserContext, classId: string, date: str
     : null;
 }
 
-/** A class that was reminded after this time cannot be reminded yet. */
+/** A class that was reminded after this time cannot be reminded yet. Yesterday's reminder does not count. */
 function getReminderCutoff(context: UserContext): Date {
-  return subMinutes(context.now, REMINDER_INTERVAL_MINUTES);
+  const dayStart = getLocalInstant(getToday(context), 0, context.school.timezone);
+  return max([subMinutes(context.now, REMINDER_INTERVAL_MINUTES), subMilliseconds(dayStart, 1)]);
 }
 
 export async function getClassHealth(
