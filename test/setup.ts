@@ -1,10 +1,14 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 // Jest has no native view to report insets, so the library's documented mock supplies them.
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset reports 200% text, which would select the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -42,7 +42,7 @@ export function createSimulator(apiUrl: string) {
     instance.stop?.();
     Object.assign(state, { isPowered, heartbeat: null });
     if (!isPowered) return;
-    instance.stop = client.start({
+    instance.stop = client.startSession({
       onHeartbeat: heartbeat => (state.heartbeat = heartbeat),
       onUnlock: () => (state.unlockCount += 1),
       onRevoked: () => instances.delete(id),

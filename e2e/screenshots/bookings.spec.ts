@@ -43,6 +43,29 @@ test('check-in and no-shows', async ({ campus, openApp, signInToApi, setClock })
   await captureScreen(page, 'bookings-no-show');
 });
 
+test('a refused booking', async ({ campus, openApp, signInToApi }) => {
+  const api = await signInToApi(campus.student);
+  await bookRoom(api, campus.rooms.P1);
+  await bookRoom(api, campus.rooms.P1, { date: '2027-03-02' });
+  const page = await openApp(campus.student, '/piano-rooms');
+  await page.getByRole('button', { name: 'P1 12:00, Free' }).click();
+  await page.getByRole('button', { name: 'Confirm booking' }).click();
+  await expect(page.getByText(/^You can hold 2 bookings/)).toBeVisible();
+  await captureScreen(page, 'bookings-refused');
+});
+
+test('a manual check-in', async ({ campus, openApp, signInToApi, setClock }) => {
+  const booking = await bookRoom(await signInToApi(campus.student), campus.rooms.P2);
+  await setClock('2027-03-01T17:52+08:00');
+  const page = await openApp(campus.student, getBookingPath(booking));
+  await expect(page.getByText(/^This room has no terminal/)).toBeVisible();
+  await captureScreen(page, 'bookings-no-terminal');
+
+  await (await signInToApi(campus.teacher)).post(`/bookings/${booking.id}/check-in`);
+  await expect(page.getByRole('button', { name: 'End early' })).toBeVisible();
+  await captureScreen(page, 'bookings-checked-in');
+});
+
 test('labs', async ({ demo, openApp }) => {
   const page = await openApp(demo.student, '/labs');
   await page.getByRole('radio', { name: 'Tomorrow' }).click();

@@ -1,4 +1,5 @@
 import { mergeTests } from '@playwright/test';
+import { bookRoom } from '../support/bookings';
 import { createApiClient, setOffline } from '../support/fixtures';
 import { captureScreen, expect, test as screenshotTest } from '../support/screenshots';
 import { pairPage, scanPayload, test as terminalTest, watchCheckInCode } from '../support/terminals';
@@ -16,13 +17,7 @@ const getHeading = (page, name) => page.getByRole('heading', { name });
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 test('check-in', async ({ campus, openApp, setClock, signInToApi, simulator }) => {
-  const request = {
-    idempotencyKey: 'booking',
-    roomId: campus.rooms.P1.id,
-    date: '2027-03-01',
-    startSlot: 22,
-  };
-  await (await signInToApi(campus.student)).post('/bookings', { ...request, endSlot: 24 });
+  await bookRoom(await signInToApi(campus.student), campus.rooms.P1);
   await setClock('2027-03-01T17:53+08:00');
   const { door, dorm } = campus.terminals;
   await Promise.all([door, dorm].map(simulator.startTerminal));

@@ -15,7 +15,7 @@ async function startClient() {
     { ...device, api: createPublicClient(device.apiUrl, device.fetch) },
     { terminalId: terminal.view.id, key: terminal.key },
   );
-  const stop = client.start(listener);
+  const stop = client.startSession(listener);
   await jest.advanceTimersByTimeAsync(0);
 
   const sendUnlockCommand = expiresInMs => {

@@ -24,7 +24,7 @@ export interface TerminalListener {
 
 export interface TerminalClient {
   /** Sends heartbeats and keeps the socket open until the returned function is called. */
-  start(listener: TerminalListener): () => void;
+  startSession(listener: TerminalListener): () => void;
   getDisplay(): Promise<Schema<'TerminalDisplay'>>;
   recordSpend(request: RequestBody<'recordSpend'>, idempotencyKey: string): Promise<Schema<'SpendReceipt'>>;
 }
@@ -36,7 +36,7 @@ export function createTerminalClient(
 ): TerminalClient {
   const options = { params: { path: { id: terminalId } }, headers: { Authorization: `Bearer ${key}` } };
 
-  function start(listener: TerminalListener): () => void {
+  function startSession(listener: TerminalListener): () => void {
     let isRunning = true;
     let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
     let lastCommandId: string | undefined;
@@ -51,7 +51,7 @@ export function createTerminalClient(
       if (heartbeatTimer) clearTimeout(heartbeatTimer);
     }
 
-    function stop(): void {
+    function stopSession(): void {
       isRunning = false;
       cancelHeartbeat();
       socket.disconnect();
@@ -69,7 +69,7 @@ export function createTerminalClient(
     function handleFailure(error: unknown): void {
       if (getErrorCode(error) !== 'UNAUTHENTICATED') return handleHeartbeat(null);
       if (!isRunning) return;
-      stop();
+      stopSession();
       listener.onRevoked();
     }
 
@@ -94,11 +94,11 @@ export function createTerminalClient(
     socket.on('disconnect', sendHeartbeat);
     socket.connect();
     sendHeartbeat();
-    return stop;
+    return stopSession;
   }
 
   return {
-    start,
+    startSession,
     getDisplay: () => getData(api.GET('/terminals/{id}/display', options)),
     recordSpend: (request, idempotencyKey) =>
       getData(api.POST('/terminals/{id}/spend', { ...options, body: { ...request, idempotencyKey } })),

@@ -80,7 +80,7 @@ export function useTerminalSession(credentials: TerminalCredentials): TerminalSe
 
   useEffect(() => {
     const refreshDisplay = (): void => void queryClient.invalidateQueries({ queryKey: DISPLAY_QUERY_KEY });
-    return client.start({
+    return client.startSession({
       onHeartbeat(heartbeat) {
         setCurrentCode(heartbeat && { ...heartbeat, changesAt: Date.now() + heartbeat.refreshInMs });
         if (heartbeat) refreshDisplay();

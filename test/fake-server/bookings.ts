@@ -70,6 +70,7 @@ export function registerBookingsRoutes(server) {
     server.bookings.filter(booking => booking.holder.id === user.id && isActiveBooking(booking)).length;
 
   server.createBooking = (holder, request) => {
+    if (server.closedDates.includes(request.date)) throw new Refusal(409, 'ROOM_CLOSED');
     if (server.countHeldBookings(holder) >= 2) throw new Refusal(409, 'BOOKING_LIMIT_EXCEEDED', { limit: 2 });
     if (server.findSlotBooking(request.roomId, request.date, request.startSlot))
       throw new Refusal(409, 'SLOT_CONFLICT');

@@ -18,6 +18,7 @@ export const isActiveBooking = ({ status }) => ['pending', 'confirmed', 'checked
 
 export function registerRoomRoutes(server) {
   server.rooms = [];
+  server.closedDates = [];
   const getRoom = id => server.rooms.find(room => room.id === id);
   const listRoomBookings = id =>
     server.bookings.filter(booking => booking.room.id === id && isActiveBooking(booking));
@@ -66,7 +67,7 @@ export function registerRoomRoutes(server) {
       maxBookingCount: 2,
       heldBookingCount: server.countHeldBookings(user),
       maxPurposeLength: 200,
-      isSchoolClosed: false,
+      isSchoolClosed: server.closedDates.includes(date),
       noShows,
       canBook: user.role === 'student' && !noShows.blockedUntil,
       canReserveLesson: user.role !== 'student',

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
-import { Avatar, Badge, Card, Column, Icon, Row, Text, Touchable } from '../common';
+import { Card, Column, Icon, Text, Touchable } from '../common';
 import { DecisionButtons } from './DecisionButtons';
+import { RequesterRow } from './RequesterRow';
 import { useApprovalDescription } from './useApprovalDescription';
 
 interface ApprovalCardProps {
@@ -22,6 +23,13 @@ export function ApprovalCard({ approval, selection, ...decisionProps }: Approval
   const { requester, createdAt, badge, title, details, openDetail } = useApprovalDescription(approval);
   const affiliation =
     requester.role === 'student' ? requester.classNames[0] : t(`common.roles.${requester.role}`);
+  const selectionMark = selection && (
+    <Icon
+      name={selection.isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={24}
+      color={selection.isSelected ? 'green' : 'muted'}
+    />
+  );
 
   return (
     <Card>
@@ -31,23 +39,12 @@ export function ApprovalCard({ approval, selection, ...decisionProps }: Approval
         onPress={selection?.onToggle ?? openDetail}
       >
         <Column>
-          <Row>
-            {selection && (
-              <Icon
-                name={selection.isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={selection.isSelected ? 'green' : 'muted'}
-              />
-            )}
-            <Avatar name={requester.name} />
-            <Column gap="none" fill>
-              <Text variant="bodyStrong">{requester.name}</Text>
-              <Text variant="caption" color="muted">
-                {joinDetails(affiliation, formatRelativeTime(createdAt))}
-              </Text>
-            </Column>
-            <Badge {...badge} />
-          </Row>
+          <RequesterRow
+            name={requester.name}
+            caption={joinDetails(affiliation, formatRelativeTime(createdAt))}
+            badge={badge}
+            leading={selectionMark}
+          />
           <Column gap="none">
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}

@@ -107,6 +107,8 @@ const styles = StyleSheet.create({
   slot: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 10,

@@ -38,7 +38,12 @@ export function SlotRangeFields({
       option =>
         Date.parse(option.startsAt) > getNow() && isRangeAvailable(room, option.value, option.value + 1),
     );
-  const isTaken = availability.date === date && !isRangeAvailable(room, startSlot, endSlot);
+  const getRangeError = (): string | undefined => {
+    // The previous date's availability stays in view while `date` loads.
+    if (availability.date !== date) return undefined;
+    if (availability.isSchoolClosed) return t('bookings.form.schoolClosed');
+    return isRangeAvailable(room, startSlot, endSlot) ? undefined : t('bookings.form.timeTaken');
+  };
 
   return (
     <>
@@ -60,7 +65,7 @@ export function SlotRangeFields({
           onPress={startOptions.length > 0 ? () => setOpenField('start') : undefined}
         />
       </ListGroup>
-      <Field label={t('bookings.howLong')} error={isTaken ? t('bookings.form.timeTaken') : undefined}>
+      <Field label={t('bookings.howLong')} error={getRangeError()}>
         <LengthChips
           availability={availability}
           room={room}

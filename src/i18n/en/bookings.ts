@@ -47,6 +47,7 @@ export const bookings = {
     date: 'Date',
     time: 'Time',
     start: 'Start time',
+    schoolClosed: 'The school is closed that day. Pick another.',
     timeTaken: 'That time is taken. Pick another time or day.',
     numberRange: 'Enter a number from 1 to {{max}}.',
   },

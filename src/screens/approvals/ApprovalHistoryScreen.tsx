@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RequesterRow } from '../../components/approvals/RequesterRow';
 import { useApprovalDescription } from '../../components/approvals/useApprovalDescription';
-import { Avatar, Badge, Card, Column, QueryList, Row, ScreenLayout, Text } from '../../components/common';
+import { Card, Column, QueryList, ScreenLayout, Text } from '../../components/common';
 import { useApprovalHistory } from '../../services/approvals';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
@@ -13,19 +14,14 @@ function HistoryCard({ entry }: { entry: Schema<'ApprovalHistoryEntry'> }): Reac
   const { requester, badge, title, openDetail } = useApprovalDescription(entry.approval);
   return (
     <Card onPress={openDetail}>
-      <Row>
-        <Avatar name={requester.name} />
-        <Column gap="none" fill>
-          <Text variant="bodyStrong">{requester.name}</Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(badge.label, formatTime(entry.decidedAt))}
-          </Text>
-        </Column>
-        <Badge
-          label={t(`approvals.decisions.${entry.decision}`)}
-          tone={entry.decision === 'approved' ? 'green' : 'red'}
-        />
-      </Row>
+      <RequesterRow
+        name={requester.name}
+        caption={joinDetails(badge.label, formatTime(entry.decidedAt))}
+        badge={{
+          label: t(`approvals.decisions.${entry.decision}`),
+          tone: entry.decision === 'approved' ? 'green' : 'red',
+        }}
+      />
       <Column gap="none">
         <Text numberOfLines={2}>{title}</Text>
         {!!entry.comment && (

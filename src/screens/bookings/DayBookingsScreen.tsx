@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../components/common';
 import { useDayBookings } from '../../services/bookings';
+import { useIsLargeText } from '../../theme';
 import type { Schema } from '../../types/api';
 import { addCalendarDays } from '../../utils/formatters';
 import { joinDetails } from '../../utils/text';
@@ -26,6 +27,8 @@ function HolderRow({ booking, onCheckIn }: { booking: Schema<'Booking'>; onCheck
   const navigation = useNavigation();
   const { formatTimeRange } = useFormatters();
   const { holder, room, status, isLesson, canCheckInManually } = booking;
+  // Large text leaves no room for the button, which the booking's own screen also has.
+  const hasCheckInButton = !useIsLargeText() && canCheckInManually;
   const badge = isLesson ? (
     <Badge label={t('bookings.lesson.label')} tone="violet" />
   ) : (
@@ -48,8 +51,8 @@ function HolderRow({ booking, onCheckIn }: { booking: Schema<'Booking'>; onCheck
         formatTimeRange(booking.startsAt, booking.endsAt),
         isLesson && booking.purpose,
       )}
-      trailing={!canCheckInManually && badge}
-      action={canCheckInManually && checkInButton}
+      trailing={!hasCheckInButton && badge}
+      action={hasCheckInButton && checkInButton}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />
   );

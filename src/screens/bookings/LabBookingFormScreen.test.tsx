@@ -46,3 +46,13 @@ test('keeps the purpose when the time is taken and another date is picked', asyn
   await screen.findByText('Waiting for a teacher');
   expect(server.bookings.at(-1)).toMatchObject({ date: '2027-03-02', purpose: 'Titration practice' });
 });
+
+test('says that the school is closed on the picked date', async () => {
+  const { server } = await openForm();
+  server.closedDates.push('2027-03-02');
+
+  await pressControl(/^Date/);
+  await pressControl('Tomorrow', 'radio');
+
+  expect(await screen.findByText('The school is closed that day. Pick another.')).toBeOnTheScreen();
+});

@@ -13,6 +13,18 @@ test('shows a blocked student when the block ends', async () => {
   ).toBeOnTheScreen();
 });
 
+test('keeps the refusal in the sheet when a closure removes the rooms', async () => {
+  const { server, student } = createBookingFixture();
+  await renderApp(server, student, 'piano-rooms');
+  await pressControl('P1 18:00, Free');
+  server.closedDates.push('2027-03-01');
+
+  await pressControl('Confirm booking');
+
+  await screen.findByText('School closed');
+  expect(screen.getByText('This room is closed on that day.')).toBeOnTheScreen();
+});
+
 test('offers "Add room" to an administrator of a school without rooms', async () => {
   const server = createFakeServer();
   await renderApp(server, server.createUser('admin'), 'piano-rooms');

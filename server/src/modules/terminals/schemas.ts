@@ -3,13 +3,13 @@ import { definePageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineNullable, defineTextSchema, idSchema, timestampSchema } from '../../http/schemas.ts';
 import { TERMINAL_TYPES } from './tables.ts';
 
-export const terminalTypeSchema = z.enum(TERMINAL_TYPES).openapi('TerminalType');
+const terminalTypeSchema = z.enum(TERMINAL_TYPES).openapi('TerminalType');
 const terminalStatusSchema = z
   .enum(['online', 'offline', 'neverConnected', 'retired'])
   .openapi('TerminalStatus');
 const locationSchema = z.object({ id: idSchema, name: z.string() }).openapi('TerminalLocation');
 
-export const terminalSchema = z
+const terminalSchema = z
   .object({
     id: idSchema,
     name: z.string(),
