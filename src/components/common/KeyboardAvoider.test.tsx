@@ -12,22 +12,22 @@ async function renderOnAndroid() {
   await act(async () => fireEvent(screen.root, 'layout', layoutEvent));
 }
 
-const emitKeyboardEvent = (name, screenY) =>
-  act(async () => DeviceEventEmitter.emit(name, { endCoordinates: { screenY } }));
+const emitKeyboardEvent = (name, endCoordinates) =>
+  act(async () => DeviceEventEmitter.emit(name, { endCoordinates }));
 
 test('pads the content by the height of the keyboard on Android', async () => {
   await renderOnAndroid();
 
-  await emitKeyboardEvent('keyboardDidShow', WINDOW_HEIGHT - 300);
+  await emitKeyboardEvent('keyboardDidShow', { screenY: WINDOW_HEIGHT - 300, height: 276 });
 
   expect(screen.root).toHaveStyle({ paddingBottom: 300 });
 });
 
 test('leaves no padding after the keyboard closes on Android', async () => {
   await renderOnAndroid();
-  await emitKeyboardEvent('keyboardDidShow', WINDOW_HEIGHT - 300);
+  await emitKeyboardEvent('keyboardDidShow', { screenY: WINDOW_HEIGHT - 300, height: 276 });
 
-  await emitKeyboardEvent('keyboardDidHide', WINDOW_HEIGHT - SYSTEM_BARS_HEIGHT);
+  await emitKeyboardEvent('keyboardDidHide', { screenY: WINDOW_HEIGHT - SYSTEM_BARS_HEIGHT, height: 0 });
 
   expect(screen.root).toHaveStyle({ paddingBottom: 0 });
 });

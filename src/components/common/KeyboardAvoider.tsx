@@ -1,13 +1,6 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
-import { Keyboard, KeyboardAvoidingView, Platform, type KeyboardAvoidingViewProps } from 'react-native';
-
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, Platform, type KeyboardAvoidingViewProps } from 'react-native';
+import { useKeyboardHeight } from '../../utils/useKeyboardHeight';
 
 /**
  * Pads its content above the keyboard. Android reports a hidden keyboard's `screenY` without the system bars,
@@ -16,9 +9,6 @@ function subscribeToKeyboard(listener: () => void): () => void {
 export function KeyboardAvoider(
   props: Pick<KeyboardAvoidingViewProps, 'children' | 'style' | 'keyboardVerticalOffset'>,
 ): ReactElement {
-  const isEnabled = useSyncExternalStore(
-    subscribeToKeyboard,
-    () => Platform.OS !== 'android' || Keyboard.isVisible(),
-  );
+  const isEnabled = useKeyboardHeight() > 0 || Platform.OS !== 'android';
   return <KeyboardAvoidingView {...props} behavior="padding" enabled={isEnabled} />;
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { fixedColors, radii, spacing, useTheme } from '../../theme';
+import { useKeyboardHeight } from '../../utils/useKeyboardHeight';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -32,11 +33,13 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={toastConfig}
       position="bottom"
-      bottomOffset={bottom + TAB_BAR_CLEARANCE}
+      bottomOffset={bottom + keyboardHeight + TAB_BAR_CLEARANCE}
       visibilityTime={3000}
     />
   );
