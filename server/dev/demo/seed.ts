@@ -5,6 +5,7 @@ import { schools } from '../../src/modules/schools/tables.ts';
 import { getLocalDate } from '../../src/utils/school-time.ts';
 import { DEMO_SCHOOL_CODE } from './credentials.ts';
 import { seedAdmin } from './seed-admin.ts';
+import { seedAlerts } from './seed-alerts.ts';
 import { seedBookings } from './seed-bookings.ts';
 import { seedCampus } from './seed-campus.ts';
 import { seedCards } from './seed-cards.ts';
@@ -25,6 +26,7 @@ const FEATURE_SEEDERS = [
   seedMessages,
   seedCards,
   seedLocate,
+  seedAlerts,
   seedSafety,
   seedAdmin,
 ];

@@ -9,7 +9,7 @@ export function Badge({ label, tone }: { label: string; tone: Tone | 'inverse' }
   const backgroundColor = tone === 'inverse' ? fixedColors.gradientInset : palette.tones[tone].tint;
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Text variant="smallStrong" color={tone}>
+      <Text variant="smallStrong" color={tone} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
@@ -30,16 +31,16 @@ export function RosterSummary({ night, building }: RosterSummaryProps): ReactEle
 
   return (
     <Card>
-      <Row gap="xs" align="flex-start">
+      <Row gap="sm" align="flex-start" wrap>
         {COUNTED_STATUSES.map(status => (
           <Column
             key={status}
             gap="none"
-            fill
+            style={styles.count}
             accessible
             aria-label={`${t(`dorm.statuses.${status}`)}: ${totals[status]}`}
           >
-            <Text variant="title" color={NIGHT_STATUS_TONES[status]} numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="title" color={NIGHT_STATUS_TONES[status]}>
               {totals[status]}
             </Text>
             <Text variant="small" color="muted">
@@ -58,3 +59,6 @@ export function RosterSummary({ night, building }: RosterSummaryProps): ReactEle
     </Card>
   );
 }
+
+// A content-sized basis lets the counts wrap at large text sizes.
+const styles = StyleSheet.create({ count: { flexGrow: 1, minWidth: '20%' } });

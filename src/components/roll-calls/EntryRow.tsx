@@ -31,6 +31,8 @@ function useEntrySubtitle(entry: RollCallEntry): string {
 interface EntryRowProps {
   entry: RollCallEntry;
   canMark: boolean;
+  /** False in a list of one status, which leaves the width to the name. */
+  showsStatus: boolean;
   /** The student whose mark is being saved. */
   pendingUserId: string | undefined;
   onMarkSafe(): void;
@@ -40,6 +42,7 @@ interface EntryRowProps {
 export function EntryRow({
   entry,
   canMark,
+  showsStatus,
   pendingUserId,
   onMarkSafe,
   onPress,
@@ -79,6 +82,7 @@ export function EntryRow({
       title={name}
       subtitle={subtitle}
       trailing={
+        showsStatus &&
         !hasQuickMark && <Badge tone={STATUS_TONES[status]} label={t(`safety.rollCall.statuses.${status}`)} />
       }
       action={(entry.canLocate || hasQuickMark) && actions}

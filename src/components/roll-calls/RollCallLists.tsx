@@ -105,6 +105,7 @@ export function StudentList({
           <EntryRow
             entry={entry}
             canMark={report.canMark}
+            showsStatus={!!search}
             pendingUserId={markEntry.isPending ? markedEntry?.userId : undefined}
             onMarkSafe={() => submitMark(entry, 'safe')}
             onPress={() => setSelectedEntry(entry)}

@@ -36,7 +36,7 @@ export const alerts = {
     open: 'not acknowledged yet',
     acknowledged: 'acknowledged by {{name}}',
     manual: 'resolved by {{name}}',
-    automatic: 'resolved by itself',
+    automatic: 'resolved automatically',
     withdrawn: 'false alarm',
     superseded: 'asked again later',
   },

@@ -73,7 +73,7 @@ export const alerts: typeof english = {
   showLastZone: '查看最后出现的区域',
   lookupIsLogged: '会被记录，对方可见',
   message: '给 {{name}} 发消息',
-  openRoster: '查看晚归名单',
+  openRoster: '查看查寝名单',
   openTerminals: '管理终端',
   acknowledge: '确认收到',
   resolve: '解决',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServer } from '../../../test/fake-server';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 
@@ -80,4 +80,21 @@ test('asks an approver for a comment before rejecting', async () => {
   await pressControl('Reject');
   await pressControl('Reject request');
   expect(await screen.findByText('Say why you are rejecting it.')).toBeOnTheScreen();
+});
+
+test('rejects the step that was on screen when the sheet opened', async () => {
+  const { server, teacher, request, openRequest } = createFixture();
+  const decideApproval = jest.fn();
+  server.route('POST', '/approvals/decision', ({ body }) => decideApproval(body.stepIndex));
+  await openRequest(teacher);
+  await pressControl('Reject');
+  await fillField('Comment', 'Exam day');
+
+  const nextStepRequest = { ...server.toOaRequest(teacher, request), currentStepIndex: 1, reason: 'Updated' };
+  server.route('GET', '/oa/requests/:id', () => nextStepRequest);
+  server.publishChange(teacher.id, 'oa');
+  await screen.findByText('Updated');
+  await pressControl('Reject request');
+
+  await waitFor(() => expect(decideApproval).toHaveBeenCalledWith(0));
 });

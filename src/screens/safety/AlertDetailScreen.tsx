@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AlertDetails } from '../../components/alerts/AlertDetails';
 import { AlertLinks } from '../../components/alerts/AlertLinks';
 import { ALERT_APPEARANCE, getAlertSubtitle, getAlertTitle } from '../../components/alerts/alertText';
@@ -65,16 +66,16 @@ function AlertView({ alertId }: { alertId: string }): ReactElement {
   const footer = alert?.canResolve && (
     <>
       <ErrorBanner error={acknowledgeAlert.error} />
-      <Row>
+      <Row wrap>
         <Button
-          fill
+          style={styles.action}
           variant={alert.canAcknowledge ? 'secondary' : 'primary'}
           label={t('alerts.resolve')}
           onPress={() => setIsResolving(true)}
         />
         {alert.canAcknowledge && (
           <Button
-            fill
+            style={styles.action}
             label={t('alerts.acknowledge')}
             isPending={acknowledgeAlert.isPending}
             onPress={acknowledgeAlert.submit}
@@ -118,3 +119,6 @@ export function AlertDetailScreen({ route }: StaticScreenProps<{ alertId: string
   // The key discards a resolution note when a notification opens another alert on this screen.
   return <AlertView key={route.params.alertId} alertId={route.params.alertId} />;
 }
+
+// The buttons stack when a label outgrows half of the row.
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });
