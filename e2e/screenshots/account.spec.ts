@@ -21,6 +21,20 @@ test('sign-in, activation and forgot password', async ({ openApp }) => {
   await captureScreen(page, 'auth-activation-refused');
 });
 
+test('sign-in lockout', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByLabel('School code').fill('RIVERSIDE');
+  await page.getByLabel('Student or staff ID').fill('20269999');
+  await page.getByLabel('Password', { exact: true }).fill('a wrong password');
+  for (let attempt = 1; attempt <= 5; attempt++) {
+    const response = page.waitForResponse(/auth\/login/);
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await response;
+  }
+  await expect(page.getByText(/\d\d:\d\d/).filter({ hasText: /again/ })).toBeVisible();
+  await captureScreen(page, 'auth-sign-in-lockout');
+});
+
 test('me and biometric unlock', async ({ demo, openApp }) => {
   const page = await openApp(demo.student, '/me');
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();

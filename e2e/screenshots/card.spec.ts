@@ -53,6 +53,13 @@ test('pay code', async ({ server, demo, openApp, signInToApi }) => {
   await captureScreen(page, 'card-receipt');
 });
 
+test('pay code of a frozen card', async ({ demo, openApp, signInToApi }) => {
+  await (await signInToApi(demo.classmate)).post('/card/freeze');
+  const page = await openApp(demo.classmate, '/pay-code');
+  await expect(page.getByText('Your card is frozen')).toBeVisible();
+  await captureScreen(page, 'card-pay-code-frozen');
+});
+
 test('card office', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, '/card');
   await page.getByRole('button', { name: /Card office/ }).click();

@@ -28,6 +28,14 @@ test('teacher', async ({ demo, openApp }) => {
   await captureScreen(page, 'locate-result');
 });
 
+test('student who was never detected', async ({ demo, openApp, signInToApi }) => {
+  const newStudent = { name: 'Nora Quinn', accountNo: '20269999', role: 'student' };
+  const { body: student } = await (await signInToApi(demo.admin)).post('/admin/users', newStudent);
+  const page = await openApp(demo.admin, `/locate-result?userId=${student.id}&reason=emergency`);
+  await expect(page.getByText('Never detected')).toBeVisible();
+  await captureScreen(page, 'locate-never-detected');
+});
+
 test('alert position', async ({ demo, openApp, signInToApi }) => {
   const { body: alerts } = await (await signInToApi(demo.teacher)).get('/alerts?status=resolved');
   const alert = alerts.items.find(({ details }) => details.kind === 'helpRequest');

@@ -4,7 +4,7 @@ import { NetworkError } from '../../services/api/errors';
 import { useBiometricProof, useIsBiometricUnlockEnabled } from '../../services/biometrics';
 import { useOnlineGuard } from '../../services/query/useApiMutation';
 import type { Schema } from '../../types/api';
-import { Banner, ErrorBanner, Sheet, Text } from '../common';
+import { Banner, Button, ErrorBanner, Sheet, Text } from '../common';
 import { BiometricButton } from './BiometricButton';
 import { PasswordForm } from './PasswordForm';
 
@@ -53,6 +53,7 @@ export function ConfirmIdentitySheet(props: ConfirmIdentitySheetProps): ReactEle
           <Banner tone="red" icon="finger-print" message={t('auth.errors.BIOMETRIC_PROOF_INVALID')} />
         )
       )}
+      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );
 }

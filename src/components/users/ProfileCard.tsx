@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { Avatar, Badge, Card, Column, Row, Text } from '../common';
@@ -18,8 +19,10 @@ export function ProfileCard({ user, children }: ProfileCardProps): ReactElement 
         <Avatar name={user.name} size={60} />
         <Column gap="xs" fill>
           <Row gap="sm" justify="space-between" wrap>
-            <Text variant="headline">{user.name}</Text>
-            <Row gap="xs" wrap>
+            <Text variant="headline" style={styles.bounded}>
+              {user.name}
+            </Text>
+            <Row gap="xs" wrap style={styles.bounded}>
               <Badge label={t(`common.roles.${user.role}`)} tone="blue" />
               {children}
             </Row>
@@ -33,3 +36,5 @@ export function ProfileCard({ user, children }: ProfileCardProps): ReactElement 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ bounded: { maxWidth: '100%' } });

@@ -7,7 +7,7 @@ export const auth: typeof english = {
   password: '密码',
   signIn: '登录',
   signInOffline: '登录需要联网。',
-  lockedCountdown: '密码错误次数过多，请在 {{countdown}} 后重试。',
+  lockedCountdown: '密码错误次数过多，锁定还剩 {{countdown}}。',
   forgotPassword: '忘记密码？',
   haveActivationCode: '我有激活码',
   newPassword: '新密码',
