@@ -215,6 +215,7 @@ export const OPERATIONS = {
   getRosterImport: [ADMIN, '/roster-imports/$rosterImport'],
   listRosterImportUsers: [ADMIN, '/roster-imports/$rosterImport/users?group=added'],
   listRosterImportErrors: [ADMIN, '/roster-imports/$rosterImport/errors'],
+  repeatRosterPreview: [ADMIN, '/roster-imports/$rosterImport/preview'],
   applyRosterImport: [ADMIN, '/roster-imports/$rosterImport/apply'],
   issueRosterActivationCodes: [ADMIN, '/roster-imports/$rosterImport/activation-codes?language=en'],
   scanTerminal: [ACADEMIC, '/terminals/$terminal/scan', { code: '0123456789abcdef' }],
