@@ -60,8 +60,15 @@ test('a retry after a lost response does not duplicate the message', async ({
 }) => {
   const page = await openApp(campus.student, `/chat?userId=${campus.teacher.id}`);
   await expect(page.getByText('No messages yet')).toBeVisible();
-  // The history is blocked too, so that the app cannot learn from it that the message arrived.
-  await page.route('**/messages/threads/*/messages*', route => route.abort());
+  // The history fails too, so that the app cannot learn from it that the message arrived.
+  // It keeps the API's headers, because an aborted request puts the app offline, which blocks the retry.
+  await page.route('**/messages/threads/*/messages*', async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 500,
+      json: { code: 'INTERNAL_ERROR', message: 'History is unavailable' },
+    }),
+  );
   await page.route(
     url => url.pathname === '/messages',
     async route => {
