@@ -19,5 +19,5 @@ module.exports = {
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
   transform: { '\\.ttf$': require.resolve('react-native/jest/assetFileTransformer.js') },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-  testTimeout: 120_000,
+  testTimeout: 240_000,
 };

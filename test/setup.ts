@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -10,7 +11,16 @@ jest.mock(
 // The preset reports 200% text, which would select the large-text layouts.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
-configure({ asyncUtilTimeout: 15_000 });
+// With an empty cache, the first render waits for Babel to transform React Native's lazily loaded modules.
+configure({ asyncUtilTimeout: 30_000 });
+
+// A query that settles after its test has ended starts a garbage collection timer, which must not keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 // The tests drive the whole app in real time, so timers and responses update it between assertions.
 // The sheet's warning is about a native view handle, which the test renderer does not have.

@@ -11,6 +11,11 @@ interface CredentialFieldProps<Values extends FieldValues> {
   name: FieldPath<Values>;
 }
 
+interface IdentifierFieldProps<Values extends FieldValues> extends CredentialFieldProps<Values> {
+  /** Called by the keyboard's Next key. */
+  onNext?(): void;
+}
+
 interface PasswordFieldProps<Values extends FieldValues> extends CredentialFieldProps<Values> {
   label?: string;
   error?: string;
@@ -18,9 +23,10 @@ interface PasswordFieldProps<Values extends FieldValues> extends CredentialField
   onSubmit?(): void;
 }
 
-export function SchoolCodeField<Values extends FieldValues>(
-  props: CredentialFieldProps<Values>,
-): ReactElement {
+export function SchoolCodeField<Values extends FieldValues>({
+  onNext,
+  ...props
+}: IdentifierFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   return (
     <FormTextField
@@ -31,13 +37,15 @@ export function SchoolCodeField<Values extends FieldValues>(
       autoCapitalize="characters"
       autoCorrect={false}
       maxLength={32}
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
     />
   );
 }
 
-export function AccountNoField<Values extends FieldValues>(
-  props: CredentialFieldProps<Values>,
-): ReactElement {
+export function AccountNoField<Values extends FieldValues>({
+  onNext,
+  ...props
+}: IdentifierFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   return (
     <FormTextField
@@ -49,6 +57,7 @@ export function AccountNoField<Values extends FieldValues>(
       autoComplete="username"
       autoCorrect={false}
       maxLength={32}
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
     />
   );
 }

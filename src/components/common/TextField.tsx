@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefCallback } from 'react';
 import { useController, type FieldPath, type FieldValues, type UseControllerProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
@@ -36,9 +36,10 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  inputRef?: RefCallback<Pick<TextInput, 'focus'> | undefined>;
 }
 
-function Input({ icon, trailing, isInvalid, ...inputProps }: InputProps): ReactElement {
+function Input({ icon, trailing, isInvalid, inputRef, ...inputProps }: InputProps): ReactElement {
   const palette = useTheme();
   const styles = useStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -49,6 +50,7 @@ function Input({ icon, trailing, isInvalid, ...inputProps }: InputProps): ReactE
       {icon && <Icon name={icon} size={18} color="muted" />}
       <NativeInput
         {...inputProps}
+        ref={inputRef}
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.mutedText}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
@@ -102,7 +104,7 @@ type FormTextFieldProps<Values extends FieldValues> = Pick<
     required?: boolean;
   };
 
-/** A `TextField` bound to react-hook-form. */
+/** A `TextField` bound to react-hook-form, which focuses the first invalid one on submit. */
 export function FormTextField<Values extends FieldValues>(props: FormTextFieldProps<Values>): ReactElement {
   const { control, name, rules, required, error, ...fieldProps } = props;
   const { t } = useTranslation();
@@ -112,6 +114,7 @@ export function FormTextField<Values extends FieldValues>(props: FormTextFieldPr
   return (
     <TextField
       {...fieldProps}
+      inputRef={field.ref}
       value={field.value}
       onChangeText={field.onChange}
       error={fieldState.error?.message ?? error}

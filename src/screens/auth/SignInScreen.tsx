@@ -38,7 +38,7 @@ export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const schoolCode = useAppSelector(state => state.preferences.lastSchoolCode);
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { schoolCode, accountNo: '', password: '' },
   });
   const signIn = useSignIn();
@@ -58,8 +58,8 @@ export function SignInScreen(): ReactElement {
           {t('auth.tagline')}
         </Text>
       </Column>
-      <SchoolCodeField control={control} name="schoolCode" />
-      <AccountNoField control={control} name="accountNo" />
+      <SchoolCodeField control={control} name="schoolCode" onNext={() => setFocus('accountNo')} />
+      <AccountNoField control={control} name="accountNo" onNext={() => setFocus('password')} />
       <CurrentPasswordField control={control} name="password" onSubmit={submitForm} />
       <Button
         variant="link"
