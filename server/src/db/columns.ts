@@ -17,3 +17,11 @@ export function matchAnyId(column: Column, ids: string[]): SQL {
 export function matchSubstring(column: Column, text: string): SQL {
   return sql`${column} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
 }
+
+/**
+ * A placeholder whose value the planner cannot see. When a value would lower its cost estimate, PostgreSQL plans a
+ * prepared statement again on every call, which for a large statement takes longer than running it.
+ */
+export function buildOpaquePlaceholder(name: string, type: 'uuid' | 'date' | 'timestamptz' | 'boolean'): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}

@@ -47,10 +47,8 @@ const UNKNOWN_ROUTE = defineRoute({
 });
 
 function createJsonResponse(body: unknown, status: number, headers: ResponseHeaders): Response {
-  return new Response(JSON.stringify(body), {
-    status,
-    headers: { ...headers, 'Content-Type': 'application/json' },
-  });
+  headers['Content-Type'] = 'application/json';
+  return new Response(JSON.stringify(body), { status, headers });
 }
 
 function createSuccessResponse(route: Route, result: unknown, headers: ResponseHeaders): Response {

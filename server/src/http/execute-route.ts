@@ -23,14 +23,14 @@ async function authorizeRequest(
     if (terminalId !== undefined && terminalId !== caller.terminal.id) {
       throw new ApiError('FORBIDDEN', 'The key belongs to a different terminal than the id in the path');
     }
-    return { ...context, ...caller };
+    return Object.assign(context, caller);
   }
 
   const caller = await authenticateUser(context.db, token);
   if (!access.includes(caller.actor.role)) {
     throw new ApiError('FORBIDDEN', `Role ${caller.actor.role} is not one of: ${access.join(', ')}`);
   }
-  return { ...context, ...caller };
+  return Object.assign(context, caller);
 }
 
 async function readJsonBody(http: HonoContext): Promise<unknown> {

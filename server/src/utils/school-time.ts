@@ -11,13 +11,16 @@ const MAX_CACHE_SIZE = 5000;
 function defineCache<Value>(): (key: string, computeValue: () => Value) => Value {
   const values = new Map<string, Value>();
   return (key, computeValue) => {
-    const value = values.get(key) ?? computeValue();
+    const cachedValue = values.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = computeValue();
     if (values.size >= MAX_CACHE_SIZE) values.clear();
     values.set(key, value);
     return value;
   };
 }
 const getCachedOffset = defineCache<number>();
+const getCachedDate = defineCache<string>();
 const getCachedTime = defineCache<number>();
 
 /** Returns what clocks in `timezone` show at `instant`, as YYYY-MM-DD HH:mm:ss. */
@@ -31,7 +34,8 @@ export function formatLocalDateTime(instant: Date, timezone: string): string {
 
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `timezone`. */
 export function getLocalDate(instant: Date, timezone: string): string {
-  return formatLocalDateTime(instant, timezone).slice(0, 10);
+  const key = `${timezone} ${Math.floor(instant.getTime() / OFFSET_STEP_MS)}`;
+  return getCachedDate(key, () => formatLocalDateTime(instant, timezone).slice(0, 10));
 }
 
 /** Returns the time of day (HH:mm) of `instant` in `timezone`. */

@@ -104,7 +104,7 @@ export async function authenticateUser(
 ): Promise<{ actor: Actor; school: School }> {
   const [caller] = await getCallerQuery(db).execute({
     tokenHash: hashToken(accessToken),
-    realTime: new Date(),
+    realTime: new Date().toISOString(),
   });
   if (!caller) throw new ApiError('UNAUTHENTICATED', 'Access token is missing, invalid or expired');
   return caller;

@@ -45,7 +45,9 @@ const getPageQuery = definePreparedQuery(db =>
 
 function toCardTransaction(row: Omit<CardTransaction, 'correctableCents'>): CardTransaction {
   const isCorrectable = row.kind === 'spend' || row.kind === 'topUp';
-  return { ...row, correctableCents: isCorrectable ? Math.abs(row.amountCents) - row.correctedCents : 0 };
+  return Object.assign(row, {
+    correctableCents: isCorrectable ? Math.abs(row.amountCents) - row.correctedCents : 0,
+  });
 }
 
 /** Newest first. The caller has checked that `userId` belongs to the school. */

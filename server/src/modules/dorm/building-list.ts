@@ -21,8 +21,8 @@ const buildingColumns = {
   bedCount: sql<number>`(
     select coalesce(sum(bed_count), 0)::int from dorm_rooms where building_id = dorm_buildings.id)`,
   residentCount: sql<number>`(
-    select count(*)::int from dorm_assignments join dorm_rooms on dorm_rooms.id = dorm_assignments.dorm_room_id
-    where building_id = dorm_buildings.id)`,
+    select count(*)::int from dorm_assignments
+    where dorm_room_id = any(array(select id from dorm_rooms where building_id = dorm_buildings.id)))`,
 };
 
 function countResidents(

@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { and, desc, eq, isNull, lt, ne, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/client.ts';
+import { buildOpaquePlaceholder } from '../../db/columns.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { dateSchema } from '../../http/schemas.ts';
 import { buildLeaveEndExpression } from '../oa/queries.ts';
@@ -15,14 +16,14 @@ import type { OwnCheck, Residence, Tonight } from './schemas.ts';
 import { dormAssignments, dormBuildings, dormChecks, dormRooms } from './tables.ts';
 
 const getTonightQuery = definePreparedQuery(db => {
-  const userId = sql.placeholder('userId');
-  const closesAt = sql`${sql.placeholder('closesAt')}`;
+  const userId = buildOpaquePlaceholder('userId', 'uuid');
+  const closesAt = buildOpaquePlaceholder('closesAt', 'timestamptz');
   const roster = buildRosterSubquery(db, {
-    schoolId: sql.placeholder('schoolId'),
-    date: sql.placeholder('date'),
+    schoolId: buildOpaquePlaceholder('schoolId', 'uuid'),
+    date: buildOpaquePlaceholder('date', 'date'),
     closesAt,
     missingStatus: sql.placeholder('missingStatus'),
-    isClosable: sql.placeholder('isClosable'),
+    isClosable: buildOpaquePlaceholder('isClosable', 'boolean'),
   });
   return db
     .select({

@@ -1,6 +1,7 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { definePreparedQuery, getOnlyRow } from '../../db/client.ts';
+import { buildOpaquePlaceholder } from '../../db/columns.ts';
 import { getLocalDate, getLocalInstant } from '../../utils/school-time.ts';
 import { netSpendCents } from '../card/queries.ts';
 import { cards, cardTransactions } from '../card/tables.ts';
@@ -13,8 +14,8 @@ const getSummaryQuery = definePreparedQuery(db => {
     .from(cardTransactions)
     .where(
       and(
-        eq(cardTransactions.userId, sql.placeholder('userId')),
-        gte(cardTransactions.at, sql.placeholder('dayStart')),
+        eq(cardTransactions.userId, buildOpaquePlaceholder('userId', 'uuid')),
+        gte(cardTransactions.at, buildOpaquePlaceholder('dayStart', 'timestamptz')),
       ),
     );
   return db
@@ -40,7 +41,7 @@ const getSummaryQuery = definePreparedQuery(db => {
         where school_id = users.school_id and subject_id = users.id and kind = 'helpRequest' and resolved_at is null)`,
       // These let `getHome` skip the queries for the sections that are empty, as most are for most users.
       hasBooking: sql<boolean>`exists (
-        select from bookings where user_id = users.id and starts_at >= ${sql.placeholder('dayStart')})`,
+        select from bookings where user_id = users.id and starts_at >= ${buildOpaquePlaceholder('dayStart', 'timestamptz')})`,
       hasPendingRequest: sql<boolean>`exists (
         select from oa_requests where requester_id = users.id and status = 'pending')`,
       hasBed: sql<boolean>`exists (select from dorm_assignments where user_id = users.id)`,
@@ -51,15 +52,18 @@ const getSummaryQuery = definePreparedQuery(db => {
     .leftJoin(cards, eq(cards.userId, users.id))
     .leftJoin(
       healthCheckIns,
-      and(eq(healthCheckIns.userId, users.id), eq(healthCheckIns.date, sql.placeholder('date'))),
+      and(
+        eq(healthCheckIns.userId, users.id),
+        eq(healthCheckIns.date, buildOpaquePlaceholder('date', 'date')),
+      ),
     )
-    .where(eq(users.id, sql.placeholder('userId')))
+    .where(eq(users.id, buildOpaquePlaceholder('userId', 'uuid')))
     .prepare('get_home_summary');
 });
 
 /** Reads the figures that every role's Home shows, in one statement. */
 export async function getPersonalSummary({ db, school, actor, now }: UserContext) {
   const date = getLocalDate(now, school.timezone);
-  const dayStart = getLocalInstant(date, 0, school.timezone);
+  const dayStart = getLocalInstant(date, 0, school.timezone).toISOString();
   return getOnlyRow(await getSummaryQuery(db).execute({ userId: actor.id, date, dayStart }));
 }

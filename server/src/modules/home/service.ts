@@ -13,8 +13,8 @@ const MAX_PENDING_REQUESTS = 3;
 
 export async function getHome(context: UserContext): Promise<Home> {
   const { role } = context.actor;
-  const { card, spendTodayCents, hasBooking, hasPendingRequest, hasBed, hasRollCall, ...summary } =
-    await getPersonalSummary(context);
+  const summary = await getPersonalSummary(context);
+  const { card, spendTodayCents, hasBooking, hasPendingRequest, hasBed, hasRollCall } = summary;
   const [bookings, pendingRequests, dorm, activeRollCall, staff, admin] = await Promise.all([
     hasBooking ? listUpcomingBookings(context, MAX_UPCOMING_BOOKINGS) : [],
     hasPendingRequest ? listOwnPendingOaRequests(context, MAX_PENDING_REQUESTS) : [],
@@ -28,7 +28,12 @@ export async function getHome(context: UserContext): Promise<Home> {
   );
 
   return {
-    ...summary,
+    healthCheckIn: summary.healthCheckIn,
+    unreadNoticeCount: summary.unreadNoticeCount,
+    latestNoticeTitle: summary.latestNoticeTitle,
+    unreadMessageCount: summary.unreadMessageCount,
+    unreadNotificationCount: summary.unreadNotificationCount,
+    hasActiveHelpRequest: summary.hasActiveHelpRequest,
     card: { balanceCents: card?.balanceCents ?? 0, status: card?.status ?? 'active', spendTodayCents },
     nextBooking: bookings.find(booking => booking.status !== 'pending') ?? null,
     pendingBookings: bookings.filter(booking => booking.status === 'pending'),

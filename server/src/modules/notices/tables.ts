@@ -36,7 +36,8 @@ export const noticeRecipients = pgTable(
   {
     schoolId: uuid().notNull(),
     noticeId: noticeIdColumn(),
-    userId: userIdColumn().notNull(),
+    /** No foreign key: checking it would lock every recipient's row, and users are never deleted. */
+    userId: uuid().notNull(),
     /** Copied from the notice, so that a page of a user's notices is one index range. */
     createdAt: timestampColumn().notNull(),
     readAt: timestampColumn(),

@@ -4,7 +4,6 @@ import type { NotificationKind } from '../../contract/index.ts';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { sessions } from '../auth/tables.ts';
 import { schoolIdColumn } from '../schools/tables.ts';
-import { userIdColumn } from '../users/tables.ts';
 
 export const notifications = pgTable(
   'notifications',
@@ -27,7 +26,8 @@ export const notificationRecipients = pgTable(
     notificationId: uuid()
       .notNull()
       .references(() => notifications.id, { onDelete: 'cascade' }),
-    userId: userIdColumn().notNull(),
+    /** No foreign key: checking it would lock every recipient's row, and users are never deleted. */
+    userId: uuid().notNull(),
     /** Copied from the notification, so that an inbox page is one index range. */
     createdAt: timestampColumn().notNull(),
     readAt: timestampColumn(),
