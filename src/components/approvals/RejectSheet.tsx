@@ -15,7 +15,7 @@ export function RejectSheet({ approval, onClose }: RejectSheetProps): ReactEleme
   const { t } = useTranslation();
   const { requester, title } = useApprovalDescription(approval);
   const decide = useDecideApproval();
-  const { control, handleSubmit } = useForm({ defaultValues: { comment: '' } });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { comment: '' } });
 
   const finishRejection = (): void => {
     showToast(t('approvals.rejectedToast'));
@@ -34,6 +34,7 @@ export function RejectSheet({ approval, onClose }: RejectSheetProps): ReactEleme
       message={title}
       confirmLabel={t('approvals.rejectConfirm')}
       isDestructive
+      hasUnsavedText={formState.isDirty}
       mutation={decide}
       onConfirm={rejectApproval}
       onClose={onClose}

@@ -13,6 +13,7 @@ interface ConfirmSheetProps {
   /** Defaults to "Cancel". */
   cancelLabel?: string;
   isDestructive?: boolean;
+  hasUnsavedText?: boolean;
   /** The write that `onConfirm` submits, for its pending state and refusal. */
   mutation?: { isPending: boolean; error: unknown };
   onConfirm(): void;
@@ -25,7 +26,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
     props;
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasUnsavedText={props.hasUnsavedText} onClose={onClose}>
       {!!message && <Text color="muted">{message}</Text>}
       {children}
       <ErrorBanner error={mutation?.error} />

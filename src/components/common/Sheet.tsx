@@ -5,14 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import { Text } from './Text';
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop(props: BottomSheetBackdropProps & { pressBehavior: 'none' | 'close' }): ReactElement {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -32,12 +32,14 @@ interface SheetProps {
   children: ReactNode;
   /** Tall and not scrolling, for a child that scrolls by itself, such as `BottomSheetFlatList`. */
   containsList?: boolean;
+  /** Ignores a swipe and a press on the backdrop, so that only a button discards what was typed. */
+  hasUnsavedText?: boolean;
 }
 
 const LIST_SNAP_POINTS = ['85%'];
 
 /** A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet onClose={…}>…</Sheet>}`. */
-export function Sheet({ title, onClose, children, containsList }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children, containsList, hasUnsavedText }: SheetProps): ReactElement {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
@@ -56,6 +58,13 @@ export function Sheet({ title, onClose, children, containsList }: SheetProps): R
   const screenNavigation = useContext(NavigationContext);
   useEffect(() => screenNavigation?.addListener('blur', () => modal.current?.dismiss()), [screenNavigation]);
 
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} pressBehavior={hasUnsavedText ? 'none' : 'close'} />
+    ),
+    [hasUnsavedText],
+  );
+
   const heading = !!title && (
     <Text role="heading" variant="headline" style={containsList && styles.listTitle}>
       {title}
@@ -72,7 +81,8 @@ export function Sheet({ title, onClose, children, containsList }: SheetProps): R
       enableDynamicSizing={!containsList}
       snapPoints={containsList ? LIST_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasUnsavedText}
+      backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >

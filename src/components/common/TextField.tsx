@@ -43,10 +43,18 @@ function Input({ icon, trailing, isInvalid, inputRef, ...inputProps }: InputProp
   const palette = useTheme();
   const styles = useStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const isInSheet = useBottomSheetInternal(true) !== null;
   // Inside a sheet, only the sheet's own input moves it above the keyboard.
-  const NativeInput = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  const NativeInput = isInSheet ? BottomSheetTextInput : TextInput;
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        isInSheet && styles.inSheet,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {icon && <Icon name={icon} size={18} color="muted" />}
       <NativeInput
         {...inputProps}
@@ -167,6 +175,7 @@ const buildStyles = (palette: Palette) =>
       borderColor: palette.border,
       backgroundColor: palette.card,
     },
+    inSheet: { backgroundColor: palette.background },
     focused: { borderColor: palette.tones.blue.foreground },
     invalid: { borderColor: palette.tones.red.foreground },
     input: { flex: 1, minWidth: 0, minHeight: 50, paddingRight: 10, fontSize: 15, color: palette.text },

@@ -24,6 +24,7 @@ export function ApproveSheet({ request, onClose }: ApproveSheetProps): ReactElem
     <ConfirmSheet
       title={t('oa.approveTitle', { name: request.requester.name })}
       confirmLabel={t('approvals.approve')}
+      hasUnsavedText={comment !== ''}
       mutation={mutation}
       onConfirm={approveRequest}
       onClose={onClose}
