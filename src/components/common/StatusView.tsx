@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -15,6 +16,16 @@ export interface StatusViewProps {
   action?: ButtonProps;
   /** Further buttons. */
   children?: ReactNode;
+}
+
+/** The empty state of a search. */
+export function getNoMatchesStatus(): StatusViewProps {
+  return {
+    icon: 'search',
+    tone: 'neutral',
+    title: t('common.noMatches'),
+    message: t('common.noMatchesMessage'),
+  };
 }
 
 /** An empty, failed or permission-denied state, centred in the free space. */

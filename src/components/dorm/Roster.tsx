@@ -5,6 +5,7 @@ import type { Schema } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import {
+  getNoMatchesStatus,
   getVisibleData,
   HorizontalStrip,
   IconButton,
@@ -56,13 +57,7 @@ export function Roster({ scope, onDateChange, scopeChips, building, children }: 
   }
 
   function getEmptyState(): StatusViewProps {
-    if (search)
-      return {
-        icon: 'search',
-        tone: 'neutral',
-        title: t('common.noMatches'),
-        message: t('common.noMatchesMessage'),
-      };
+    if (search) return getNoMatchesStatus();
     if (filter === 'needsAttention') {
       return {
         icon: 'checkmark-done',

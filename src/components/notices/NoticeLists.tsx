@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReceivedNotices, useSentNotices } from '../../services/notices';
 import type { PagedQuery } from '../../services/query/usePagedQuery';
 import { useFormatters } from '../../utils/useFormatters';
-import { QueryList, type StatusViewProps } from '../common';
+import { getNoMatchesStatus, QueryList, type StatusViewProps } from '../common';
 import { NoticeCard, type NoticeListItem } from './NoticeCard';
 
 interface NoticeListProps {
@@ -27,16 +27,7 @@ function NoticeList({ query, search, empty }: NoticeListProps): ReactElement {
         getSchoolDate(notice.createdAt) === getSchoolDate() ? t('common.today') : t('notices.earlier')
       }
       renderItem={notice => <NoticeCard notice={notice} />}
-      empty={
-        search
-          ? {
-              icon: 'search',
-              tone: 'neutral',
-              title: t('common.noMatches'),
-              message: t('common.noMatchesMessage'),
-            }
-          : empty
-      }
+      empty={search ? getNoMatchesStatus() : empty}
     />
   );
 }

@@ -13,6 +13,7 @@ import {
   Button,
   Chip,
   ErrorBanner,
+  getNoMatchesStatus,
   HorizontalStrip,
   OptionSheet,
   QueryList,
@@ -124,12 +125,7 @@ export function StudentList({
         }
         empty={
           search
-            ? {
-                icon: 'search',
-                tone: 'neutral',
-                title: t('common.noMatches'),
-                message: t('common.noMatchesMessage'),
-              }
+            ? getNoMatchesStatus()
             : { icon: 'people', tone: 'neutral', title: t(`safety.rollCall.emptyStatuses.${status}`) }
         }
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUsers, type UserFilter } from '../../services/users';
 import type { Schema } from '../../types/api';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
-import { QueryList, SearchField, Sheet } from '../common';
+import { getNoMatchesStatus, QueryList, SearchField, Sheet } from '../common';
 import { UserRow } from './UserRow';
 
 interface UserPickerSheetProps extends Omit<UserFilter, 'search'> {
@@ -35,12 +35,7 @@ export function UserPickerSheet({ title, onSelect, onClose, ...filter }: UserPic
         renderItem={user => <UserRow user={user} onPress={() => selectUser(user)} />}
         empty={
           search
-            ? {
-                icon: 'search',
-                tone: 'blue',
-                title: t('common.noMatches'),
-                message: t('common.noMatchesMessage'),
-              }
+            ? getNoMatchesStatus()
             : {
                 icon: 'people',
                 tone: 'blue',

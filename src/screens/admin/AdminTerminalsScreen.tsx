@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Card,
+  getNoMatchesStatus,
   IconButton,
   ListRow,
   ProgressBar,
@@ -79,7 +80,7 @@ export function AdminTerminalsScreen(): ReactElement {
   };
 
   const empty: StatusViewProps = search
-    ? { icon: 'search', tone: 'neutral', title: t('common.noMatches'), message: t('common.noMatchesMessage') }
+    ? getNoMatchesStatus()
     : {
         icon: 'hardware-chip',
         tone: 'teal',

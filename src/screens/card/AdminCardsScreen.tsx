@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MerchantTotalsSheet } from '../../components/card/MerchantTotalsSheet';
-import { ListGroup, ListRow, QueryList, ScreenLayout, SearchField } from '../../components/common';
+import {
+  getNoMatchesStatus,
+  ListGroup,
+  ListRow,
+  QueryList,
+  ScreenLayout,
+  SearchField,
+} from '../../components/common';
 import { UserRow } from '../../components/users/UserRow';
 import { useAdminUsers } from '../../services/adminUsers';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -37,12 +44,7 @@ export function AdminCardsScreen(): ReactElement {
         query={query}
         items={query.data}
         header={header}
-        empty={{
-          icon: 'search',
-          tone: 'green',
-          title: t('common.noMatches'),
-          message: t('common.noMatchesMessage'),
-        }}
+        empty={getNoMatchesStatus()}
         getKey={user => user.id}
         getSectionTitle={() => t('card.office.people')}
         renderItem={user => (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  getNoMatchesStatus,
   IconButton,
   ListRow,
   QueryList,
@@ -56,7 +57,7 @@ export function AdminZonesScreen(): ReactElement {
     onPress: () => navigation.navigate('ZoneForm'),
   } as const;
   const empty: StatusViewProps = search
-    ? { icon: 'search', tone: 'blue', title: t('common.noMatches'), message: t('common.noMatchesMessage') }
+    ? getNoMatchesStatus()
     : {
         icon: 'map',
         tone: 'blue',

@@ -1,7 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListRow, QueryList, ScreenLayout, SearchField } from '../../components/common';
+import {
+  Avatar,
+  getNoMatchesStatus,
+  ListRow,
+  QueryList,
+  ScreenLayout,
+  SearchField,
+} from '../../components/common';
 import { useContacts } from '../../services/messages';
 import { joinDetails } from '../../utils/text';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -36,12 +43,7 @@ export function NewChatScreen(): ReactElement {
         )}
         empty={
           search
-            ? {
-                icon: 'search',
-                tone: 'neutral',
-                title: t('common.noMatches'),
-                message: t('common.noMatchesMessage'),
-              }
+            ? getNoMatchesStatus()
             : {
                 icon: 'people',
                 tone: 'blue',

@@ -1,14 +1,8 @@
-import { and, asc, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
-import {
-  buildPage,
-  buildTextCursorCondition,
-  buildTimeCursorCondition,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.ts';
+import { buildPage, buildTimeCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
 import { buildSharedClassCondition } from '../classes/queries.ts';
-import { buildUserSearchCondition, userSummaryColumns } from '../users/queries.ts';
+import { listUserSummaries, buildUserSearchCondition } from '../users/queries.ts';
 import type { UserSummary } from '../users/schemas.ts';
 import { users } from '../users/tables.ts';
 import type { LocateLookup, LookupReason, StudentSearchQuery } from './schemas.ts';
@@ -25,22 +19,13 @@ export async function searchStudents(
   context: UserContext,
   { search, cursor, limit }: StudentSearchQuery,
 ): Promise<Page<UserSummary>> {
-  const rows = await context.db
-    .select(userSummaryColumns)
-    .from(users)
-    .where(
-      and(
-        eq(users.schoolId, context.school.id),
-        eq(users.role, 'student'),
-        eq(users.status, 'active'),
-        buildLocatableCondition(context),
-        buildUserSearchCondition(search),
-        buildTextCursorCondition(cursor, users.name, users.id),
-      ),
-    )
-    .orderBy(asc(users.name), asc(users.id))
-    .limit(limit + 1);
-  return buildPage(rows, limit, student => [student.name, student.id]);
+  const condition = and(
+    eq(users.role, 'student'),
+    eq(users.status, 'active'),
+    buildLocatableCondition(context),
+    buildUserSearchCondition(search),
+  );
+  return listUserSummaries(context, condition, { cursor, limit });
 }
 
 /** Lists other users' lookups of the caller, newest first. */

@@ -1,8 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
-import { buildPage, buildTextCursorCondition, type Page } from '../../http/pagination.ts';
+import { type Page } from '../../http/pagination.ts';
 import { buildSharedClassCondition } from '../classes/queries.ts';
-import { buildUserSearchCondition, userSummaryColumns } from '../users/queries.ts';
+import { listUserSummaries, buildUserSearchCondition } from '../users/queries.ts';
 import type { UserSummary } from '../users/schemas.ts';
 import { users } from '../users/tables.ts';
 import type { ContactListQuery } from './schemas.ts';
@@ -24,17 +24,9 @@ export async function listContacts(
   context: UserContext,
   query: ContactListQuery,
 ): Promise<Page<UserSummary>> {
-  const rows = await context.db
-    .select(userSummaryColumns)
-    .from(users)
-    .where(
-      and(
-        buildContactCondition(context),
-        buildUserSearchCondition(query.search),
-        buildTextCursorCondition(query.cursor, users.name, users.id),
-      ),
-    )
-    .orderBy(users.name, users.id)
-    .limit(query.limit + 1);
-  return buildPage(rows, query.limit, user => [user.name, user.id]);
+  return listUserSummaries(
+    context,
+    and(buildContactCondition(context), buildUserSearchCondition(query.search)),
+    query,
+  );
 }

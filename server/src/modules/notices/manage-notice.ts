@@ -2,12 +2,12 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { matchAnyId } from '../../db/columns.ts';
 import { ApiError, requireRow } from '../../http/errors.ts';
-import { buildPage, buildTextCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
+import { type Page, type PageQuery } from '../../http/pagination.ts';
 import { publishChange } from '../../realtime/events.ts';
 import { recordAudit } from '../audit/service.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { deleteSubjectNotifications } from '../notifications/subjects.ts';
-import { userSummaryColumns } from '../users/queries.ts';
+import { listUserSummaries } from '../users/queries.ts';
 import type { UserSummary } from '../users/schemas.ts';
 import { users } from '../users/tables.ts';
 import { getNotice, isReminderAllowed } from './queries.ts';
@@ -51,19 +51,7 @@ export async function listUnreadRecipients(
           users.id,
           recipients.map(recipient => recipient.userId),
         );
-  const rows = await context.db
-    .select(userSummaryColumns)
-    .from(users)
-    .where(
-      and(
-        eq(users.schoolId, context.school.id),
-        unreadCondition,
-        buildTextCursorCondition(query.cursor, users.name, users.id),
-      ),
-    )
-    .orderBy(users.name, users.id)
-    .limit(query.limit + 1);
-  return buildPage(rows, query.limit, user => [user.name, user.id]);
+  return listUserSummaries(context, unreadCondition, query);
 }
 
 export function remindUnreadRecipients(outerContext: UserContext, noticeId: string): Promise<RecipientCount> {

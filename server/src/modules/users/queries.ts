@@ -2,6 +2,7 @@ import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { SchoolContext } from '../../context.ts';
 import { matchSubstring } from '../../db/columns.ts';
 import { requireRow } from '../../http/errors.ts';
+import { buildPage, buildTextCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { UserSummary } from './schemas.ts';
 import { users } from './tables.ts';
 
@@ -28,6 +29,27 @@ export async function getUserSummary(context: SchoolContext, userId: string): Pr
 /** Matches a name or account number. An empty `search` matches every user. */
 export function buildUserSearchCondition(search: string | undefined): SQL | undefined {
   return search ? or(matchSubstring(users.name, search), matchSubstring(users.accountNo, search)) : undefined;
+}
+
+/** Lists a page of the school's users that match `condition`, by name. */
+export async function listUserSummaries(
+  context: SchoolContext,
+  condition: SQL | undefined,
+  { cursor, limit }: PageQuery,
+): Promise<Page<UserSummary>> {
+  const rows = await context.db
+    .select(userSummaryColumns)
+    .from(users)
+    .where(
+      and(
+        eq(users.schoolId, context.school.id),
+        condition,
+        buildTextCursorCondition(cursor, users.name, users.id),
+      ),
+    )
+    .orderBy(users.name, users.id)
+    .limit(limit + 1);
+  return buildPage(rows, limit, user => [user.name, user.id]);
 }
 
 export async function listAdminIds(context: SchoolContext): Promise<string[]> {
