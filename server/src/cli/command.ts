@@ -6,14 +6,7 @@ import { createDatabase } from '../db/client.ts';
 import { createPool } from '../db/pool.ts';
 import { migrateDatabase } from '../db/migrate.ts';
 import { createLogger } from '../logger.ts';
-import type { EventPublisher } from '../realtime/events.ts';
-
-/** A command has no sockets. Open screens see its changes on their next request. */
-const disconnectedPublisher: EventPublisher = {
-  publish: () => {},
-  disconnect: () => {},
-  publishWithAck: () => Promise.resolve(false),
-};
+import { disconnectedPublisher } from '../realtime/events.ts';
 
 interface Command<Options> {
   usage: string;

@@ -67,6 +67,13 @@ export interface EventPublisher {
   ): Promise<boolean>;
 }
 
+/** For a process without sockets, such as a command. Open screens see its changes on their next request. */
+export const disconnectedPublisher: EventPublisher = {
+  publish: () => {},
+  disconnect: () => {},
+  publishWithAck: () => Promise.resolve(false),
+};
+
 /** Holds events until `flush` passes them to `target`. */
 export function createEventBuffer(target: EventPublisher): EventPublisher & { flush(): void } {
   const deliveries: (() => void)[] = [];

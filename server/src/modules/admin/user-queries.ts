@@ -1,10 +1,16 @@
 import { and, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
 import type { SchoolContext, UserContext } from '../../context.ts';
 import { requireRow } from '../../http/errors.ts';
-import { buildPage, buildTimeCursorCondition, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  buildTextCursorCondition,
+  buildTimeCursorCondition,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { activationCodes, passwordResetRequests, signInFailures } from '../auth/tables.ts';
 import { maskPhone } from '../users/account.ts';
-import { buildUserListCondition } from '../users/list-users.ts';
+import { buildUserFilterCondition } from '../users/list-users.ts';
 import { userSummaryColumns } from '../users/queries.ts';
 import { users, type User } from '../users/tables.ts';
 import type {
@@ -38,7 +44,14 @@ export async function listAdminUsers(
     .select({ ...userSummaryColumns, status: accountStatus })
     .from(users)
     .leftJoin(signInFailures, buildLockoutCondition(context))
-    .where(and(buildUserListCondition(context, query), query.status && eq(accountStatus, query.status)))
+    .where(
+      and(
+        eq(users.schoolId, context.school.id),
+        buildUserFilterCondition(query),
+        buildTextCursorCondition(query.cursor, users.name, users.id),
+        query.status && eq(accountStatus, query.status),
+      ),
+    )
     .orderBy(users.name, users.id)
     .limit(query.limit + 1);
   return buildPage(rows, query.limit, row => [row.name, row.id]);
